@@ -1,0 +1,25 @@
+import { program } from 'commander';
+import { Refusal } from '../../domain/refusal';
+
+// Each command loads only its own code, which keeps starts short.
+
+program
+  .command('api')
+  .description('Serve the API alone, on the real database')
+  .option('--site', 'also serve the web app and the console as last built')
+  .action(async (options) => (await import('./serveCommand')).serveCommand(options));
+
+program
+  .command('import')
+  .description('Load files or data folders into the real database')
+  .argument('<paths...>')
+  .option('--as-of <date>', 'the day on which the files were downloaded')
+  .action(async (paths, options) => (await import('./importCommand')).importCommand(paths, options));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // A failed query's own message lists its parameters, so its cause is shown.
+  console.error(error instanceof Refusal ? error.message : ((error as Error).cause ?? error));
+  process.exit(1);
+}

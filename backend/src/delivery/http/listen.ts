@@ -1,0 +1,38 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { isIPv6, type AddressInfo } from 'node:net';
+import type { Express } from 'express';
+import { Refusal } from '../../domain/refusal';
+import type { Settings } from '../../infrastructure/settings';
+
+export interface Listening {
+  url: string;
+  close(): Promise<void>;
+}
+
+// Longer than proxies and clients keep an idle connection, so that they never write to a closed one.
+const KEEP_ALIVE_MS = 75_000;
+
+function reachableHost(host: string): string {
+  if (host === '0.0.0.0' || host === '::') return 'localhost';
+  return isIPv6(host) ? `[${host}]` : host;
+}
+
+export async function listen(app: Express, { HOST, PORT }: Settings): Promise<Listening> {
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app).listen(PORT, HOST);
+  await once(server, 'listening').catch(({ code }: NodeJS.ErrnoException) => {
+    throw new Refusal(
+      'unavailable',
+      code === 'EADDRINUSE'
+        ? `Port ${PORT} is in use. Stop the other program, or set PORT.`
+        : `Cannot listen on ${HOST}:${PORT} (${code}). Check HOST and PORT.`,
+    );
+  });
+  return {
+    url: `http://${reachableHost(HOST)}:${(server.address() as AddressInfo).port}`,
+    async close() {
+      server.close().closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}

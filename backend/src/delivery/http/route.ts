@@ -1,0 +1,41 @@
+import type { Endpoint, ParsedRequestOf, ResponseOf } from '@apt/contract/endpoint';
+import type { Request, RequestHandler, Response } from 'express';
+import { parseOrRefuse } from '../../domain/refusal';
+import type { Services } from '../../usecase/services';
+import { identify, type Caller } from './access';
+
+export type Call<E extends Endpoint> = ParsedRequestOf<E> &
+  Caller[E['access']] & { services: Services; request: Request; response: Response };
+
+export interface Route {
+  endpoint: Endpoint;
+  handlerFor(services: Services): RequestHandler;
+}
+
+function parseRequest(endpoint: Endpoint, request: Request): Record<string, unknown> {
+  const parsed: Record<string, unknown> = {};
+  for (const part of ['params', 'query', 'body'] as const) {
+    const schema = endpoint[part];
+    if (schema) parsed[part] = parseOrRefuse(schema, request[part] ?? {});
+  }
+  return parsed;
+}
+
+/** Serves an endpoint of the contract: checks the caller and the input, and sends what `handle` returns. */
+export function route<E extends Endpoint>(
+  endpoint: E,
+  handle: (call: Call<E>) => ResponseOf<E> | Promise<ResponseOf<E>>,
+): Route {
+  return {
+    endpoint,
+    handlerFor: (services) => async (request, response) => {
+      if (endpoint.access !== 'public') response.set('Cache-Control', 'no-store');
+      const caller = await identify[endpoint.access](services, request);
+      const call = { ...caller, ...parseRequest(endpoint, request), services, request, response };
+      const reply = await handle(call as Call<E>);
+      if (response.headersSent) return;
+      if (endpoint.response) response.status(endpoint.status ?? 200).json(reply);
+      else response.status(204).end();
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import { buffer, text } from 'node:stream/consumers';
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import { refusedFile } from '../../domain/refusal';
+import { firstBytes, unpackedBytes } from './bytes';
+import { delimitedRows, PREVIEW_ROWS, previewDelimited, type Row } from './delimited';
+import { FILE_LIMITS } from './limits';
+import { isWorkbook, workbookRows } from './workbook';
+
+/** A file to import, whatever its packing and encoding. */
+export interface Source {
+  path: string;
+  /** The start of the text, by which importers know their files. */
+  head: string;
+  /** The first rows, when read as a table. */
+  preview: string[][];
+  rows(): AsyncIterable<Row[]>;
+  text(): Promise<string>;
+}
+
+async function* decode(bytes: AsyncIterable<Buffer>, encoding: string): AsyncGenerator<string> {
+  const decoder = iconv.getDecoder(encoding);
+  for await (const chunk of bytes) yield decoder.write(chunk);
+  yield decoder.end() ?? '';
+}
+
+async function openWorkbook(path: string): Promise<Source> {
+  const sheet = await workbookRows(await buffer(unpackedBytes(path, FILE_LIMITS.document)));
+  return {
+    path,
+    head: '',
+    preview: sheet.slice(0, PREVIEW_ROWS),
+    async *rows() {
+      yield sheet.map((cells, index) => ({ line: index + 1, cells }));
+    },
+    text: () => Promise.reject(refusedFile('A workbook can hold only a table')),
+  };
+}
+
+export async function openSource(path: string, onRead?: (bytes: number) => void): Promise<Source> {
+  const start = await firstBytes(path);
+  if (start.length === 0) throw refusedFile('The file is empty');
+  if (isWorkbook(start)) return openWorkbook(path);
+
+  const encoding: string = chardet.detect(start) ?? '';
+  if (!iconv.encodingExists(encoding)) throw refusedFile('The file is not text in a known encoding');
+  const head = iconv.decode(start, encoding);
+  const { delimiter, rows } = previewDelimited(head);
+  const readText = (limit: number) => decode(unpackedBytes(path, limit, onRead), encoding);
+  return {
+    path,
+    head,
+    preview: rows,
+    rows: () => delimitedRows(readText(FILE_LIMITS.table), delimiter),
+    text: () => text(readText(FILE_LIMITS.document)),
+  };
+}
+
+export async function readJson(source: Source): Promise<unknown> {
+  const document = await source.text();
+  try {
+    return JSON.parse(document);
+  } catch (error) {
+    throw refusedFile(`The file is not valid JSON: ${(error as Error).message}`);
+  }
+}

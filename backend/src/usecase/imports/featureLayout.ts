@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { cleanCell } from '../../domain/cells';
+import { parseOrRefuse, refusedFile } from '../../domain/refusal';
+import { readJson } from '../../infrastructure/files/source';
+import type { TableLayout } from './tableLayout';
+
+const featureCollection = z.object({ features: z.array(z.unknown()) });
+const anyFeature = z.object({ properties: z.record(z.string(), z.unknown()), geometry: z.unknown() });
+
+const asCell = (value: unknown): string | undefined =>
+  typeof value === 'object' ? undefined : cleanCell(String(value));
+
+/** GeoJSON read as a table: each feature's properties are its cells, beside a `geometry` field. */
+export function featureLayout<Schema extends z.ZodObject>(schema: Schema): TableLayout<z.output<Schema>> {
+  const row = anyFeature
+    .transform(({ properties, geometry }): Record<string, unknown> => ({
+      ...Object.fromEntries(Object.entries(properties).map(([name, value]) => [name, asCell(value)])),
+      geometry,
+    }))
+    .pipe(schema as z.ZodObject);
+
+  return {
+    fit: ({ head }) =>
+      /^\s*\{/.test(head) && head.includes('"features"')
+        ? Object.keys(schema.shape).filter((field) => head.includes(`"${field}"`)).length
+        : 0,
+
+    async read(source, run, toRecord) {
+      const collection = featureCollection.safeParse(await readJson(source));
+      if (!collection.success) throw refusedFile('The file is not a GeoJSON FeatureCollection');
+      const records = collection.data.features.flatMap((feature, index) =>
+        run.attempt(index + 1, () => toRecord(parseOrRefuse(row, feature) as z.output<Schema>)),
+      );
+      run.refuseIfNoneOf(records.length);
+      return records;
+    },
+  };
+}

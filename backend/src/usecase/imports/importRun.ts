@@ -1,0 +1,69 @@
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { DataTopic } from '@apt/contract/vocabulary';
+import type { Change } from '../../domain/changes';
+import { Refusal, refusedFile } from '../../domain/refusal';
+import type { Db } from '../../infrastructure/database/database';
+import { upsertRecords, type KeyedRecords } from '../../repository/imports/keyedRecords';
+import type { ImportTally } from '../../repository/schema/imports';
+import type { Services } from '../services';
+
+const REASONS_KEPT = 100;
+const REASON_LENGTH = 300;
+
+/** One import while it runs. */
+export class ImportRun {
+  readonly tally: ImportTally = {
+    added: 0,
+    updated: 0,
+    unchanged: 0,
+    withdrawn: 0,
+    rejected: 0,
+    reasons: [],
+    notes: [],
+  };
+
+  constructor(
+    readonly services: Services,
+    readonly id: number,
+    readonly topic: DataTopic,
+    /** Given by the operator. An importer that works it out from the file sets it. */
+    public asOf: string | null,
+  ) {}
+
+  reject(line: number, message: string): void {
+    this.tally.rejected++;
+    if (this.tally.reasons.length >= REASONS_KEPT) return;
+    // The message quotes the file, and PostgreSQL's JSON holds neither NUL nor half a surrogate pair.
+    this.tally.reasons.push({
+      line,
+      message: message.slice(0, REASON_LENGTH).replace(/[\p{Cc}\p{Cs}]/gu, ' '),
+    });
+  }
+
+  /** Gives the row's record, or none if reading it throws a `Refusal`, which rejects the row. */
+  attempt<Item>(line: number, read: () => Item): Item[] {
+    try {
+      return [read()];
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      this.reject(line, error.message);
+      return [];
+    }
+  }
+
+  /** A file whose every row is bad is the wrong file. */
+  refuseIfNoneOf(accepted: number): void {
+    const [first] = this.tally.reasons;
+    if (accepted === 0 && first)
+      throw refusedFile(`No row could be read. Line ${first.line}: ${first.message}`);
+  }
+
+  /** Adds or updates keyed rows so that they are counted and can be undone. */
+  async save<Table extends PgTable>(tx: Db, records: KeyedRecords<Table>): Promise<Change[]> {
+    const { added, updated, unchanged } = await upsertRecords(tx, this.id, records);
+    this.tally.added += added;
+    this.tally.updated += updated;
+    this.tally.unchanged += unchanged;
+    return added + updated > 0 ? [{ topic: this.topic }] : [];
+  }
+}

@@ -1,0 +1,36 @@
+import path from 'node:path';
+import { openDatabase, type Database } from '../infrastructure/database/database';
+import { createLogger, type Logger } from '../infrastructure/logger';
+import type { Settings } from '../infrastructure/settings';
+import { capabilities } from './capabilities';
+import type { Capability } from './capability';
+import { DataVersions } from './figures/dataVersions';
+
+export type Dataset = 'real' | 'demo';
+
+/** What every use case is given. */
+export interface Services extends Database {
+  settings: Settings;
+  log: Logger;
+  demo: boolean;
+  capabilities: Capability[];
+  versions: DataVersions;
+  now(): Date;
+}
+
+export async function openServices(settings: Settings, dataset: Dataset = 'real'): Promise<Services> {
+  const log = createLogger(settings);
+  const demo = dataset === 'demo';
+  const url = demo ? undefined : settings.DATABASE_URL;
+  const folder = path.join(settings.STATE_DIR, demo ? 'demo-database' : 'database');
+  const database = await openDatabase(url ? { url } : { folder }, log);
+  return {
+    ...database,
+    settings,
+    log,
+    demo,
+    capabilities,
+    versions: new DataVersions(database.db),
+    now: () => new Date(),
+  };
+}
