@@ -1,0 +1,101 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  BackHandler,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useCommonText } from '@/i18n/common';
+import { UnderTabBar, useBottomClearance } from './clearance';
+import { Footer } from './Page';
+import { RoundButton } from './RoundButton';
+import { Text } from './Text';
+
+// The modal always listens for Android's back button, which the web reports as an error.
+if (Platform.OS === 'web') BackHandler.addEventListener = () => ({ remove() {} });
+
+interface SheetProps {
+  open: boolean;
+  title: string;
+  onClose(): void;
+  /** After it has slid away. iOS cannot present another sheet before then. */
+  onHidden?(): void;
+  /** One wide button that names the result. */
+  footer?: ReactNode;
+  /** False for a list that scrolls and pads itself; the sheet then takes its full height. */
+  scroll?: boolean;
+}
+
+function SheetScroller({ children }: PropsWithChildren) {
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: useBottomClearance() }}
+    >
+      <View className="gap-4 px-5 pt-1">{children}</View>
+    </ScrollView>
+  );
+}
+
+export function Sheet({
+  open,
+  title,
+  onClose,
+  onHidden,
+  footer,
+  scroll = true,
+  children,
+}: PropsWithChildren<SheetProps>) {
+  const t = useCommonText();
+  const { width, height } = useWindowDimensions();
+  const duration = useReducedMotion() ? 1 : 220;
+  return (
+    <Modal
+      isVisible={open}
+      aria-label={title}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden}
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={{ flex: 1, backgroundColor: 'black' }}
+        />
+      }
+      backdropOpacity={0.45}
+      deviceWidth={width}
+      deviceHeight={height}
+      animationInTiming={duration}
+      animationOutTiming={duration}
+      backdropTransitionInTiming={duration}
+      backdropTransitionOutTiming={1}
+      statusBarTranslucent
+      style={{ margin: 0 }}
+    >
+      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1 justify-end">
+        <View
+          className={`max-h-[88%] w-full max-w-page self-center rounded-t-floating bg-surface ${scroll ? '' : 'flex-1'}`}
+        >
+          <View className="mt-2 h-1 w-10 self-center rounded-full bg-faint" />
+          <View className="flex-row items-center gap-3 px-5 py-2">
+            <Text variant="section" role="heading" aria-level={2} className="flex-1">
+              {title}
+            </Text>
+            <RoundButton icon="close" label={t('close')} onPress={onClose} />
+          </View>
+          <UnderTabBar value={false}>
+            {scroll ? <SheetScroller>{children}</SheetScroller> : <View className="flex-1">{children}</View>}
+          </UnderTabBar>
+          {footer ? <Footer>{footer}</Footer> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,46 @@
+import { ActivityIndicator } from 'react-native';
+import { useColors } from '@/theme/useColors';
+import { Icon, type IconName } from './Icon';
+import { Tap, type TapProps } from './Tap';
+import { Text } from './Text';
+
+const LOOKS = {
+  main: { ground: 'bg-action', color: 'onAction' },
+  tinted: { ground: 'bg-accent-tint', color: 'accentText' },
+  quiet: { ground: 'bg-muted', color: 'body' },
+  danger: { ground: 'bg-red-tint', color: 'redText' },
+} as const;
+
+interface WideButtonProps extends TapProps {
+  look?: keyof typeof LOOKS;
+  icon?: IconName;
+  busy?: boolean;
+}
+
+export function WideButton({
+  look = 'main',
+  icon,
+  busy,
+  disabled,
+  className = '',
+  ...props
+}: WideButtonProps) {
+  const { ground, color } = LOOKS[look];
+  const colors = useColors();
+  return (
+    <Tap
+      disabled={disabled || busy}
+      className={`min-h-[52px] flex-row items-center justify-center gap-2 rounded-card px-5 py-2 ${ground} ${className}`}
+      {...props}
+    >
+      {busy ? (
+        <ActivityIndicator color={colors[color]} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} color={color} />
+      )}
+      <Text weight="strong" color={color} className="shrink text-center">
+        {props.label}
+      </Text>
+    </Tap>
+  );
+}

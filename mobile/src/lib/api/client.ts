@@ -1,0 +1,38 @@
+import {
+  API_PREFIX,
+  errorReply,
+  toHttpCall,
+  type Endpoint,
+  type RequestOf,
+  type ResponseOf,
+} from '@apt/contract/endpoint';
+import axios, { isAxiosError } from 'axios';
+import Constants from 'expo-constants';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+/** A set address wins. In development the backend runs beside Expo's server; the web build shares its origin. */
+function backendOrigin(): string {
+  const { extra, hostUri } = Constants.expoConfig ?? {};
+  if (typeof extra?.apiUrl === 'string') return extra.apiUrl.replace(/\/$/, '');
+  return hostUri ? `http://${hostUri.replace(/:\d+$/, '')}:${extra?.apiPort ?? 3000}` : '';
+}
+
+export const http = axios.create({ baseURL: backendOrigin() + API_PREFIX, timeout: REQUEST_TIMEOUT_MS });
+
+export async function callApi<E extends Endpoint>(
+  endpoint: E,
+  request: RequestOf<E>,
+  signal?: AbortSignal,
+): Promise<ResponseOf<E>> {
+  const reply = await http.request<ResponseOf<E>>({ ...toHttpCall(endpoint, request), signal });
+  return reply.data;
+}
+
+/** The server's reason for refusing a call. Undefined for a failure that may pass: a timeout, a 429 or a 5xx. */
+export function refusalOf(error: unknown): { status: number; code: string; message: string } | undefined {
+  const response = isAxiosError(error) ? error.response : undefined;
+  if (!response || response.status >= 500 || response.status === 429) return undefined;
+  const reason = errorReply.safeParse(response.data).data?.error;
+  return reason && { status: response.status, ...reason };
+}
