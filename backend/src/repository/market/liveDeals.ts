@@ -1,0 +1,122 @@
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { fromDayNumber, toMonthNumber } from '@apt/contract/dates';
+import { sizeOf } from '@apt/contract/sizes';
+import { DEAL_KINDS, type DealKind, type PropertyType } from '@apt/contract/vocabulary';
+import { oldestFirst, type DealsByKind } from '../../domain/market/deals';
+import type { Db } from '../../infrastructure/database/database';
+import { inBatches } from '../bulk';
+import { deals } from '../schema/deals';
+import { properties } from '../schema/properties';
+
+const PROPERTIES_PER_STATEMENT = 40;
+const NO_FLOOR = -32768;
+const KIND_BITS = 3;
+const MARKED = 4;
+const OFF_MARKET = 8;
+const SHARE = 16;
+
+const literal = (value: number): SQL => sql.raw(String(value));
+const packed = (bytes: SQL): SQL<Buffer> => sql`string_agg(${bytes}, null)`;
+
+const flags = sql`
+  case ${deals.kind} when 'sale' then 0 when 'lease' then 1 else 2 end
+  + case (case ${deals.kind} when 'sale' then ${deals.direct} else ${deals.renewal} end)
+      when true then ${literal(MARKED + OFF_MARKET)} when false then ${literal(MARKED)} else 0 end
+  + ${deals.share}::int * ${literal(SHARE)}`;
+
+/** One row a property, each column a run of binary numbers: the driver's cost is by the row and the field. */
+const packedColumns = {
+  propertyId: deals.propertyId,
+  ids: packed(sql`int4send(${deals.id})`),
+  days: packed(sql`int4send(${deals.dealDate} - date '1970-01-01')`),
+  areas: packed(sql`float8send(${deals.areaM2})`),
+  floors: packed(sql`int2send(coalesce(${deals.floor}, (${literal(NO_FLOOR)})::int2))`),
+  prices: packed(sql`int4send(${deals.price})`),
+  rents: packed(sql`int4send(coalesce(${deals.monthlyRent}, 0))`),
+  flags: packed(sql`int2send((${flags})::int2)`),
+};
+
+const monthsByDay = new Map<number, number>();
+
+function monthOfDay(day: number): number {
+  let month = monthsByDay.get(day);
+  if (month === undefined) monthsByDay.set(day, (month = toMonthNumber(fromDayNumber(day))));
+  return month;
+}
+
+function unpack(columns: Record<Exclude<keyof typeof packedColumns, 'propertyId'>, Buffer>): DealsByKind {
+  const byKind: DealsByKind = { sale: [], lease: [], monthly: [] };
+  const lists = DEAL_KINDS.map((kind) => byKind[kind]);
+  for (let row = 0; row < columns.ids.length / 4; row++) {
+    const day = columns.days.readInt32BE(row * 4);
+    const areaM2 = columns.areas.readDoubleBE(row * 8);
+    const floor = columns.floors.readInt16BE(row * 2);
+    const bits = columns.flags.readInt16BE(row * 2);
+    lists[bits & KIND_BITS]!.push({
+      id: columns.ids.readInt32BE(row * 4),
+      day,
+      month: monthOfDay(day),
+      areaM2,
+      size: sizeOf(areaM2),
+      floor: floor === NO_FLOOR ? null : floor,
+      price: columns.prices.readInt32BE(row * 4),
+      monthlyRent: columns.rents.readInt32BE(row * 4),
+      offMarket: bits & MARKED ? (bits & OFF_MARKET) > 0 : null,
+      share: (bits & SHARE) > 0,
+    });
+  }
+  for (const list of lists) list.sort(oldestFirst);
+  return byKind;
+}
+
+/** The live deals of a few properties, by property id. One that has none is left out. */
+export async function readLiveDeals(
+  db: Db,
+  propertyIds: number[],
+  kind?: DealKind,
+): Promise<Map<number, DealsByKind>> {
+  const rows = await db
+    .select(packedColumns)
+    .from(deals)
+    .where(
+      and(
+        sql`${deals.propertyId} = any(${sql.param(propertyIds)}::int[])`,
+        sql`not ${deals.cancelled}`,
+        kind && eq(deals.kind, kind),
+      ),
+    )
+    .groupBy(deals.propertyId);
+  return new Map(rows.map((row) => [row.propertyId, unpack(row)]));
+}
+
+export interface TradedProperty {
+  id: number;
+  regionCode: string;
+  deals: DealsByKind;
+}
+
+/** A district's properties of one type with their live deals, read in statements short enough to share a connection. */
+export async function readDistrictDeals(
+  db: Db,
+  districtCode: string,
+  type: PropertyType,
+): Promise<TradedProperty[]> {
+  const candidates = await db
+    .select({ id: properties.id, regionCode: properties.regionCode })
+    .from(properties)
+    .where(and(eq(properties.districtCode, districtCode), eq(properties.type, type)))
+    .orderBy(properties.id);
+
+  const traded: TradedProperty[] = [];
+  for (const batch of inBatches(candidates, PROPERTIES_PER_STATEMENT)) {
+    const dealsById = await readLiveDeals(
+      db,
+      batch.map(({ id }) => id),
+    );
+    for (const property of batch) {
+      const found = dealsById.get(property.id);
+      if (found) traded.push({ ...property, deals: found });
+    }
+  }
+  return traded;
+}
