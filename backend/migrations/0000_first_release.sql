@@ -1,3 +1,11 @@
+CREATE TABLE "announced_prices" (
+	"property_id" integer NOT NULL,
+	"size" integer NOT NULL,
+	"year" smallint NOT NULL,
+	"price" double precision NOT NULL,
+	CONSTRAINT "announced_prices_property_id_size_year_pk" PRIMARY KEY("property_id","size","year")
+);
+--> statement-breakpoint
 CREATE TABLE "coverage" (
 	"district_code" text NOT NULL,
 	"type" text NOT NULL,
@@ -266,6 +274,7 @@ CREATE TABLE "pending_refreshes" (
 	"from_month" text
 );
 --> statement-breakpoint
+ALTER TABLE "announced_prices" ADD CONSTRAINT "announced_prices_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "deals_property_id_index" ON "deals" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "record_changes_import_id_index" ON "record_changes" USING btree ("import_id");--> statement-breakpoint
 CREATE INDEX "properties_region_code_index" ON "properties" USING btree ("region_code");--> statement-breakpoint

@@ -1,0 +1,133 @@
+import type { Headline, PropertySummary } from '@apt/contract/api/properties';
+import { changePct } from '@apt/contract/ratios';
+import type { DealKind, PropertyType } from '@apt/contract/vocabulary';
+import { descending } from 'd3-array';
+
+export interface PropertyFacts {
+  id: number;
+  type: PropertyType;
+  name: string;
+  formerNames: string[];
+  regionCode: string;
+  districtCode: string;
+  address: string;
+  roadAddress: string | null;
+  masked: boolean;
+  yearBuilt: number | null;
+  households: number | null;
+  lat: number | null;
+  lng: number | null;
+  schoolDistrictId: number | null;
+}
+
+export interface SizeFacts {
+  size: number;
+  mostTraded: boolean;
+  asOf: string;
+  saleCount: number;
+  leaseCount: number;
+  monthlyCount: number;
+  latestSalePrice: number | null;
+  latestSaleDate: string | null;
+  latestSaleFloor: number | null;
+  latestLeasePrice: number | null;
+  latestLeaseDate: string | null;
+  latestMonthlyDeposit: number | null;
+  latestMonthlyRent: number | null;
+  latestMonthlyDate: string | null;
+  peakPrice: number | null;
+  peakDate: string | null;
+  marketPrice: number | null;
+  marketLow: number | null;
+  marketHigh: number | null;
+  leasePrice: number | null;
+  leaseRatio: number | null;
+  yearChangePct: number | null;
+}
+
+/** A property as Search, the map and Property Detail read it from memory. */
+export interface CatalogueEntry extends PropertyFacts {
+  sizes: SizeFacts[];
+  /** The latest deal of each size, newest first. */
+  headlines: Record<DealKind, Headline[]>;
+  /** How large it is, for ranking: its households, or else a guess from its deals. Never shown. */
+  prominence: number;
+}
+
+/** A property, and the deal that stands for it under some filters. */
+export interface Match {
+  property: CatalogueEntry;
+  headline: Headline | null;
+}
+
+const DEALS_PER_HOUSEHOLD = 3;
+
+export function latestDeal(facts: SizeFacts, kind: DealKind) {
+  const [price, dealDate, monthlyRent = null, floor = null] =
+    kind === 'sale'
+      ? [facts.latestSalePrice, facts.latestSaleDate, null, facts.latestSaleFloor]
+      : kind === 'lease'
+        ? [facts.latestLeasePrice, facts.latestLeaseDate]
+        : [facts.latestMonthlyDeposit, facts.latestMonthlyDate, facts.latestMonthlyRent];
+  return price === null || dealDate === null ? null : { price, dealDate, monthlyRent, floor };
+}
+
+export const fromPeakPct = (facts: SizeFacts): number | null =>
+  changePct(facts.peakPrice, facts.latestSalePrice);
+
+function headlinesOf(sizes: SizeFacts[], kind: DealKind): Headline[] {
+  const headlines: Headline[] = [];
+  for (const facts of sizes) {
+    const deal = latestDeal(facts, kind);
+    if (!deal) continue;
+    headlines[facts.mostTraded ? 'unshift' : 'push']({
+      kind,
+      size: facts.size,
+      price: deal.price,
+      monthlyRent: deal.monthlyRent,
+      dealDate: deal.dealDate,
+      asOf: facts.asOf,
+      marketPrice: facts.marketPrice,
+      yearChangePct: facts.yearChangePct,
+      fromPeakPct: fromPeakPct(facts),
+      leaseRatio: facts.leaseRatio,
+    });
+  }
+  return headlines.sort((a, b) => descending(a.dealDate, b.dealDate));
+}
+
+export function toEntry(property: PropertyFacts, sizes: SizeFacts[]): CatalogueEntry {
+  const deals = sizes.reduce((sum, size) => sum + size.saleCount + size.leaseCount + size.monthlyCount, 0);
+  return {
+    ...property,
+    sizes,
+    headlines: {
+      sale: headlinesOf(sizes, 'sale'),
+      lease: headlinesOf(sizes, 'lease'),
+      monthly: headlinesOf(sizes, 'monthly'),
+    },
+    prominence: property.masked ? 0 : (property.households ?? Math.ceil(deals / DEALS_PER_HOUSEHOLD)),
+  };
+}
+
+/** With no filter: the latest sale, or else the latest lease. */
+export const usualHeadline = ({ headlines }: CatalogueEntry): Headline | null =>
+  headlines.sale[0] ?? headlines.lease[0] ?? headlines.monthly[0] ?? null;
+
+export const toSummary = (
+  property: CatalogueEntry,
+  headline: Headline | null = usualHeadline(property),
+): PropertySummary => ({
+  id: String(property.id),
+  type: property.type,
+  name: property.name,
+  address: property.address,
+  lat: property.lat,
+  lng: property.lng,
+  regionCode: property.regionCode,
+  households: property.households,
+  yearBuilt: property.yearBuilt,
+  schoolDistrictId: property.schoolDistrictId?.toString() ?? null,
+  masked: property.masked,
+  headline,
+});
