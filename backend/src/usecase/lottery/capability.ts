@@ -1,3 +1,4 @@
 import type { Capability } from '../capability';
+import { lotteryImporters } from './importers';
 
-export const lotteryCapability: Capability = {};
+export const lotteryCapability: Capability = { importers: lotteryImporters };
