@@ -4,6 +4,7 @@ import { FILE_LIMITS, tooLarge } from '../../../infrastructure/files/limits';
 import { refreshFigures } from '../../../usecase/figures/refreshFigures';
 import { importStream } from '../../../usecase/imports/importStream';
 import { route } from '../route';
+import { feedRoutes } from './feeds';
 
 /** These always reach the real database, even while the demo is being served. */
 export const importRoutes = [
@@ -17,4 +18,5 @@ export const importRoutes = [
     return summary;
   }),
   route(runRefresh, ({ services }) => refreshFigures(services)),
+  ...feedRoutes,
 ];
