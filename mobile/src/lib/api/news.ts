@@ -1,0 +1,56 @@
+import {
+  listNews,
+  listNewsMarks,
+  listNewsSources,
+  listRelatedNews,
+  type NewsFilterInput,
+  type NewsMark,
+} from '@apt/contract/api/news';
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { endpointQuery, KEEP_OFFLINE, pagedQuery } from './queries';
+
+const PAGE = { limit: 30, top: 3 };
+const RELATED_STORIES = 3;
+const NEW_STORY_CHECK_MS = 30_000;
+const NO_MARKS: NewsMark[] = [];
+
+/** While it is on screen the list changes only when the reader asks, so that it never moves under them. */
+export function useNewsFeed(filter: NewsFilterInput) {
+  const client = useQueryClient();
+  const options = pagedQuery(listNews, { query: { ...filter, ...PAGE } });
+  const query = useInfiniteQuery({
+    ...options,
+    ...(!filter.q && KEEP_OFFLINE),
+    refetchOnWindowFocus: false,
+    refetchOnReconnect: false,
+  });
+  // Only the first page is read again, and the old ones stay if that fails.
+  const refresh = () =>
+    client.prefetchInfiniteQuery({ ...options, ...(!filter.q && KEEP_OFFLINE), pages: 1, staleTime: 0 });
+  return { query, refresh };
+}
+
+/** How many stories have arrived since the page that gave `latestId`. */
+export function useNewStoryCount(filter: NewsFilterInput, latestId: string | undefined, watching: boolean) {
+  const { data } = useQuery({
+    ...endpointQuery(listNews, { query: { ...filter, after: latestId, limit: 1 } }),
+    enabled: watching && latestId !== undefined,
+    staleTime: 0,
+    refetchInterval: NEW_STORY_CHECK_MS,
+  });
+  return data?.total ?? 0;
+}
+
+export const useNewsSources = (enabled: boolean) =>
+  useQuery({ ...endpointQuery(listNewsSources, { query: { limit: 500 } }), ...KEEP_OFFLINE, enabled });
+
+export const useRelatedNews = (about: { propertyId?: string; regionCode?: string }) =>
+  useQuery({
+    ...endpointQuery(listRelatedNews, { query: { ...about, limit: RELATED_STORIES } }),
+    ...KEEP_OFFLINE,
+  });
+
+/** The main policy or rate decision of each month, oldest first; none while they load. */
+export const useNewsMarks = (enabled = true): NewsMark[] =>
+  useQuery({ ...endpointQuery(listNewsMarks, { query: { limit: 500 } }), ...KEEP_OFFLINE, enabled }).data
+    ?.items ?? NO_MARKS;
