@@ -8,6 +8,7 @@ import { usePreferences } from '@/store/preferences';
 import { fontFiles } from '@/theme/fontFiles';
 import { ThemeRoot } from '@/theme/ThemeRoot';
 import { DataRoot } from './DataRoot';
+import { SignInSheet } from './SignInSheet';
 import { StatusStrips } from './StatusStrips';
 import { ToastOutlet } from './ToastOutlet';
 
@@ -29,6 +30,7 @@ export function AppRoot() {
           <StatusStrips>
             <Stack screenOptions={{ headerShown: false }} />
           </StatusStrips>
+          <SignInSheet />
           <ToastOutlet />
         </DataRoot>
       </ThemeRoot>

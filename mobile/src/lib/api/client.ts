@@ -8,6 +8,7 @@ import {
 } from '@apt/contract/endpoint';
 import axios, { isAxiosError } from 'axios';
 import Constants from 'expo-constants';
+import { useSession } from '@/store/session';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -19,6 +20,12 @@ function backendOrigin(): string {
 }
 
 export const http = axios.create({ baseURL: backendOrigin() + API_PREFIX, timeout: REQUEST_TIMEOUT_MS });
+
+http.interceptors.request.use((request) => {
+  const { session } = useSession.getState();
+  if (session) request.headers.setAuthorization(`Bearer ${session.token}`);
+  return request;
+});
 
 export async function callApi<E extends Endpoint>(
   endpoint: E,

@@ -1,0 +1,36 @@
+import { defineText } from './defineText';
+
+export const useSignInText = defineText('signIn', {
+  ko: {
+    signIn: '로그인',
+    signUp: '계정 만들기',
+    toSignIn: '이미 계정이 있어요',
+    toSignUp: '처음이신가요? 계정 만들기',
+    why: '관심 목록, 알림, 오류 신고는 로그인 후 쓸 수 있어요.',
+    expired: '로그인이 만료됐어요. 다시 로그인해 주세요.',
+    email: '이메일',
+    emailInvalid: 'name@example.com 형식으로 입력해 주세요',
+    password: '비밀번호',
+    passwordMissing: '비밀번호를 입력해 주세요',
+    passwordRule: '{{min}}자 이상 {{max}}자 이하로 입력해 주세요',
+    wrongCredentials: '이메일 또는 비밀번호가 맞지 않아요',
+    emailTaken: '이미 가입된 이메일이에요. 로그인해 주세요',
+    tooManyAttempts: '시도가 너무 많아요. 15분 뒤에 다시 해 주세요',
+  },
+  en: {
+    signIn: 'Sign in',
+    signUp: 'Create account',
+    toSignIn: 'I already have an account',
+    toSignUp: 'New here? Create an account',
+    why: 'The watchlist, alerts and error reports need an account.',
+    expired: 'Your session has ended. Please sign in again.',
+    email: 'Email',
+    emailInvalid: 'Enter an address like name@example.com',
+    password: 'Password',
+    passwordMissing: 'Enter your password',
+    passwordRule: 'Use {{min}} to {{max}} characters',
+    wrongCredentials: 'The email or password is wrong',
+    emailTaken: 'This email already has an account. Sign in instead',
+    tooManyAttempts: 'Too many attempts. Try again in 15 minutes',
+  },
+});
