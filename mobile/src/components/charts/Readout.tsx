@@ -1,0 +1,48 @@
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from '@/components/ui';
+import { useChartText } from '@/i18n/charts';
+import { DASH, useFormat } from '@/i18n/format';
+import type { Bucket } from './buckets';
+import { SeriesKey } from './Legend';
+import type { ChartModel } from './model';
+import { bucketText, readColumns, readingText } from './wording';
+
+const CELL_WIDTH = 84;
+
+// Plain styles, as this is rendered on every step of a scrub.
+const styles = StyleSheet.create({
+  cells: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 2, paddingTop: 4 },
+  cell: { flexGrow: 1, maxWidth: '100%', justifyContent: 'space-between' },
+});
+
+/** Stands above the plot, where no finger hides it. Its cells keep their places as the values change. */
+export const Readout = memo(function Readout({ model, bucket }: { model: ChartModel; bucket?: Bucket }) {
+  const t = useChartText();
+  const format = useFormat();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View testID="chart-readout">
+      <Text variant="caption" weight="strong">
+        {bucket ? bucketText(bucket, format) : DASH}
+        {bucket?.status && (
+          <Text variant="caption" color="secondary">
+            {` · ${t(bucket.status)}`}
+          </Text>
+        )}
+      </Text>
+      <View style={styles.cells}>
+        {readColumns(model).map(({ track, column }) => {
+          const { series } = track;
+          const widths = series.type === 'band' && !series.difference ? 1.7 : 1;
+          return (
+            <View key={column} style={[styles.cell, { flexBasis: CELL_WIDTH * widths * fontScale }]}>
+              <SeriesKey series={series} />
+              <Text weight="heavy">{readingText(track, bucket?.readings[column], format)}</Text>
+            </View>
+          );
+        })}
+      </View>
+    </View>
+  );
+});

@@ -1,0 +1,142 @@
+import { bisectLeft } from 'd3-array';
+import { isMonth, middleOf, spanOf, type Span } from './time';
+import type { ChartData, ChartMark, Grain, Series, Unit } from './types';
+
+export interface GapSpan extends Span {
+  label?: string;
+  series?: readonly string[];
+}
+
+/** A series in time order, as columns. An unknown value is NaN. */
+export interface Track {
+  series: Series;
+  unit: Unit;
+  monthly: boolean;
+  gaps: GapSpan[];
+  times: number[];
+  values: number[];
+  /** A band's upper edge. For any other series, `values` again. */
+  highs: number[];
+}
+
+export type TimedMark = ChartMark & { time: number };
+
+export interface ChartModel {
+  tracks: Track[];
+  /** From the first day of data to the last. */
+  extent: Span;
+  finest: Grain;
+  hasBars: boolean;
+  gaps: GapSpan[];
+  /** Infinity when every figure is final. */
+  provisionalStart: number;
+  present: number;
+  marks: TimedMark[];
+  notes: TimedMark[];
+}
+
+interface Entry extends Span {
+  value: number;
+  high: number;
+}
+
+function entriesOf(series: Series): Entry[] {
+  return series.points.map((point) => {
+    const { start, end } = spanOf(point.date);
+    const [value, high] = 'value' in point ? [point.value, point.value] : [point.low, point.high];
+    return value === null || high === null
+      ? { start, end, value: NaN, high: NaN }
+      : { start, end, value, high };
+  });
+}
+
+function toTrack(series: Series, entries: Entry[], unit: Unit, allGaps: GapSpan[]): Track {
+  const gaps = allGaps.filter((gap) => gap.series?.includes(series.label) ?? true);
+  const isJoined = series.type !== 'dots' && series.type !== 'bars';
+  const kept = isJoined
+    ? [...entries, ...gaps.map(({ start, end }) => ({ start, end, value: NaN, high: NaN }))]
+    : entries.filter(({ value }) => !Number.isNaN(value));
+  kept.sort((a, b) => middleOf(a) - middleOf(b));
+  return {
+    series,
+    unit: series.unit ?? (series.type === 'bars' ? 'count' : unit),
+    monthly: series.points.every(({ date }) => isMonth(date)),
+    gaps,
+    times: kept.map(middleOf),
+    values: kept.map(({ value }) => value),
+    highs: kept.map(({ high }) => high),
+  };
+}
+
+const timed = (marks: readonly ChartMark[] = []): TimedMark[] =>
+  marks.map((mark) => ({ ...mark, time: spanOf(mark.date).start })).sort((a, b) => a.time - b.time);
+
+/** Null when there is nothing to draw. */
+export function buildModel(data: ChartData): ChartModel | null {
+  const gaps = (data.gaps ?? []).map(({ from, to, ...gap }) => ({
+    ...gap,
+    start: spanOf(from).start,
+    end: spanOf(to).end,
+  }));
+  const extent = { start: Infinity, end: data.through ? spanOf(data.through).end : -Infinity };
+  const tracks = data.series.map((series) => {
+    const entries = entriesOf(series);
+    for (const { start, end, value } of entries) {
+      if (Number.isNaN(value)) continue;
+      extent.start = Math.min(extent.start, start);
+      extent.end = Math.max(extent.end, end);
+    }
+    return toTrack(series, entries, data.unit ?? 'money', gaps);
+  });
+  if (extent.start === Infinity) return null;
+  return {
+    tracks,
+    extent,
+    finest:
+      data.finest ?? (tracks.every(({ monthly }) => monthly) || hasMonthlyBars(tracks) ? 'month' : 'week'),
+    hasBars: tracks.some(isBars),
+    gaps,
+    provisionalStart: data.provisionalFrom ? spanOf(data.provisionalFrom).start : Infinity,
+    present: data.present ? spanOf(data.present).end : extent.end,
+    marks: timed(data.marks),
+    notes: timed(data.notes),
+  };
+}
+
+export const isBars = ({ series }: Track): boolean => series.type === 'bars';
+
+// A month's count cannot be shared out among its weeks.
+const hasMonthlyBars = (tracks: Track[]): boolean =>
+  tracks.some((track) => isBars(track) && track.monthly && track.times.length > 0);
+
+/** The first index within a span, and the first one past it. */
+export const indicesIn = ({ times }: Track, { start, end }: Span): [number, number] => [
+  bisectLeft(times, start),
+  bisectLeft(times, end),
+];
+
+export interface TimedValue {
+  time: number;
+  value: number;
+}
+
+export function knownIn(track: Track, span: Span): TimedValue[] {
+  const [first, past] = indicesIn(track, span);
+  return track.times
+    .slice(first, past)
+    .map((time, step) => ({ time, value: track.values[first + step]! }))
+    .filter(({ value }) => !Number.isNaN(value));
+}
+
+/** Sets every line to 100 at the first date in view by which all of them have begun. */
+export function rebase(model: ChartModel, view: Span): ChartModel {
+  const known = model.tracks.map((track) => (track.series.type === 'line' ? knownIn(track, view) : []));
+  const baseTime = Math.max(...known.map((points) => points[0]?.time ?? -Infinity));
+  const tracks = model.tracks.map((track, index): Track => {
+    if (track.series.type !== 'line') return track;
+    const base = known[index]!.find(({ time }) => time >= baseTime) ?? known[index]![0];
+    const values = track.values.map((value) => (base?.value ? (value / base.value) * 100 : NaN));
+    return { ...track, unit: 'index', values, highs: values };
+  });
+  return { ...model, tracks };
+}
