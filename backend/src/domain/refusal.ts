@@ -21,6 +21,16 @@ export class Refusal extends Error {
   }
 }
 
+export class TooManyAttempts extends Refusal {
+  constructor(readonly waitSeconds: number) {
+    super(
+      'too_many',
+      `Too many attempts. Try again in ${Math.ceil(waitSeconds / 60)} min`,
+      'too_many_attempts',
+    );
+  }
+}
+
 export const refusedFile = (message: string): Refusal => new Refusal('invalid', message, 'file_refused');
 
 export function found<T>(record: T | null | undefined, what: string): T {

@@ -32,7 +32,20 @@ const settingsSchema = z.object({
     .optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
 
-  ADMIN_TOKEN: z.string().optional(),
+  ADMIN_TOKEN: z
+    .string()
+    .regex(/^[ -~]+$/, 'must be ASCII, since it is sent in a header')
+    .optional(),
+  TRUST_PROXY: z
+    .string()
+    .regex(/^\d$/, 'must be the number of proxies in front')
+    .transform(Number)
+    .default(0),
+  REQUESTS_PER_SECOND: z
+    .string()
+    .regex(/^[1-9]\d*$/, 'must be a whole number above 0')
+    .transform(Number)
+    .optional(),
 
   MOLIT_SERVICE_KEY: z.string().optional(),
   MOLIT_BASE_URL: webAddress.default('https://apis.data.go.kr'),

@@ -14,6 +14,7 @@ import { newsCapability } from './news/capability';
 import { placesCapability } from './places/capability';
 import { regionsCapability } from './regions/capability';
 import { registersCapability } from './registers/capability';
+import { reportsCapability } from './reports/capability';
 import { schoolsCapability } from './schools/capability';
 import { statisticsCapability } from './statistics/capability';
 import { syncCapability } from './sync/capability';
@@ -39,5 +40,6 @@ export const capabilities: Capability[] = [
   newsCapability,
   accountsCapability,
   alertsCapability,
+  reportsCapability,
   syncCapability,
 ];

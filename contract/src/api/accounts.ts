@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { typedText } from '../fields';
+import { offsetPaging, pageOf } from '../paging';
 
 export const PASSWORD_LENGTH = { min: 8, max: 200 };
 export const MAX_MESSAGE_LENGTH = 2000;
@@ -66,3 +67,20 @@ export const sendMessage = endpoint({
   body: z.object({ email, text: typedText(MAX_MESSAGE_LENGTH).min(1) }),
 });
 export type NewMessage = z.infer<typeof sendMessage.body>;
+
+const customerMessage = z.object({
+  id: z.string(),
+  email: z.string(),
+  text: z.string(),
+  createdAt: z.iso.datetime(),
+});
+export type CustomerMessage = z.infer<typeof customerMessage>;
+
+export const listMessages = endpoint({
+  method: 'get',
+  path: '/admin/messages',
+  summary: 'Messages to the customer center, newest first',
+  access: 'operator',
+  query: z.object(offsetPaging),
+  response: pageOf(customerMessage),
+});

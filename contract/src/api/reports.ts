@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
-import { isoDate, money, recordId, typedText } from '../fields';
+import { idParams, isoDate, money, recordId, typedText } from '../fields';
 import { offsetPaging, pageOf } from '../paging';
 import { dealKind } from '../vocabulary';
 
@@ -63,4 +63,23 @@ export const listReports = endpoint({
   access: 'user',
   query: z.object(offsetPaging),
   response: pageOf(report),
+});
+
+export const listAllReports = endpoint({
+  method: 'get',
+  path: '/admin/reports',
+  summary: "Every user's reports, newest first",
+  access: 'operator',
+  query: z.object({ ...offsetPaging, status: z.enum(REPORT_STATUSES).optional() }),
+  response: pageOf(report),
+});
+
+export const moveReport = endpoint({
+  method: 'patch',
+  path: '/admin/reports/:id',
+  summary: 'Moves a report from submitted to reviewing, and from there to fixed or rejected',
+  access: 'operator',
+  params: idParams,
+  body: z.object({ status: z.enum(REPORT_STATUSES).exclude(['submitted']) }),
+  response: report,
 });

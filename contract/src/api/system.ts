@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 
+/** Every answer repeats the `demo` flag of `/health` here, so a client sees at once that it has changed. */
+export const DEMO_HEADER = 'x-demo-data';
+
 export const getHealth = endpoint({
   method: 'get',
   path: '/health',

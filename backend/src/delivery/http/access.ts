@@ -1,31 +1,30 @@
-import { hash, timingSafeEqual } from 'node:crypto';
 import type { Access } from '@apt/contract/endpoint';
 import type { Request } from 'express';
-import { Refusal } from '../../domain/refusal';
-import { obtainAdminToken } from '../../infrastructure/adminToken';
+import { ipKeyGenerator } from 'express-rate-limit';
+import { requireOperator } from '../../usecase/accounts/operator';
+import { requireSession, type SignedIn } from '../../usecase/accounts/sessions';
 import type { Services } from '../../usecase/services';
 
 /** What a handler learns of its caller at each level of access. */
 export interface Caller {
   public: object;
-  user: { userId: number };
+  user: SignedIn;
   operator: object;
 }
 
 export const bearerToken = (request: Request): string =>
-  /^Bearer +(.+)$/i.exec(request.get('authorization') ?? '')?.[1] ?? '';
+  /^Bearer +(\S.*)$/i.exec(request.get('authorization') ?? '')?.[1] ?? '';
 
-const digest = (token: string): Buffer => hash('sha256', token, 'buffer');
+/** An IPv6 subscriber holds a whole subnet, which counts as one address. */
+export const addressOf = (request: Request): string => ipKeyGenerator(request.ip ?? '');
 
 export const identify: {
   [A in Access]: (services: Services, request: Request) => Caller[A] | Promise<Caller[A]>;
 } = {
   public: () => ({}),
-  user: () => {
-    throw new Refusal('unauthenticated', 'Sign in to continue');
-  },
-  operator: ({ settings }, request) => {
-    if (timingSafeEqual(digest(bearerToken(request)), digest(obtainAdminToken(settings).token))) return {};
-    throw new Refusal('unauthenticated', 'Send ADMIN_TOKEN as a bearer token');
+  user: (services, request) => requireSession(services, bearerToken(request)),
+  async operator(services, request) {
+    await requireOperator(services, bearerToken(request), addressOf(request));
+    return {};
   },
 };

@@ -1,6 +1,6 @@
 import type { ErrorReply } from '@apt/contract/endpoint';
 import type { ErrorRequestHandler } from 'express';
-import { Refusal, type RefusalKind } from '../../domain/refusal';
+import { Refusal, TooManyAttempts, type RefusalKind } from '../../domain/refusal';
 import type { Logger } from '../../infrastructure/logger';
 
 const STATUS: Record<RefusalKind, number> = {
@@ -42,6 +42,7 @@ export const answerErrors =
     const refusal = asRefusal(err);
     if (!refusal) log.error({ err, method: request.method, path: request.path }, 'A request failed');
     if (response.headersSent) return void response.destroy();
+    if (refusal instanceof TooManyAttempts) response.set('Retry-After', String(refusal.waitSeconds));
     const { code, message } = refusal ?? { code: 'internal', message: 'Something went wrong on the server' };
     response
       .status(refusal ? STATUS[refusal.kind] : 500)

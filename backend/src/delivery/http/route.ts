@@ -1,8 +1,10 @@
+import { DEMO_HEADER } from '@apt/contract/api/system';
 import type { Endpoint, ParsedRequestOf, ResponseOf } from '@apt/contract/endpoint';
 import type { Request, RequestHandler, Response } from 'express';
 import { parseOrRefuse } from '../../domain/refusal';
+import { audited } from '../../usecase/console/auditLog';
 import type { Services } from '../../usecase/services';
-import { identify, type Caller } from './access';
+import { addressOf, identify, type Caller } from './access';
 
 export type Call<E extends Endpoint> = ParsedRequestOf<E> &
   Caller[E['access']] & { services: Services; request: Request; response: Response };
@@ -26,13 +28,19 @@ export function route<E extends Endpoint>(
   endpoint: E,
   handle: (call: Call<E>) => ResponseOf<E> | Promise<ResponseOf<E>>,
 ): Route {
+  const isAudited = endpoint.access === 'operator' && endpoint.method !== 'get';
+  const action = `${endpoint.method.toUpperCase()} ${endpoint.path}`;
   return {
     endpoint,
     handlerFor: (services) => async (request, response) => {
+      response.setHeader(DEMO_HEADER, String(services.demo));
       if (endpoint.access !== 'public') response.set('Cache-Control', 'no-store');
       const caller = await identify[endpoint.access](services, request);
-      const call = { ...caller, ...parseRequest(endpoint, request), services, request, response };
-      const reply = await handle(call as Call<E>);
+      const input = parseRequest(endpoint, request);
+      const answer = () => handle({ ...caller, ...input, services, request, response } as Call<E>);
+      const reply = await (isAudited
+        ? audited(services, { action, input, address: addressOf(request) }, answer)
+        : answer());
       if (response.headersSent) return;
       if (endpoint.response) response.status(endpoint.status ?? 200).json(reply);
       else response.status(204).end();

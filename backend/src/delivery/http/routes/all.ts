@@ -1,5 +1,6 @@
 import type { Route } from '../route';
 import { accountRoutes } from './accounts';
+import { alertRoutes } from './alerts';
 import { auctionRoutes } from './auctions';
 import { consoleRoutes } from './console';
 import { developmentRoutes } from './development';
@@ -38,6 +39,7 @@ export const featureRoutes: Route[] = [
   ...registerRoutes,
   ...accountRoutes,
   ...watchRoutes,
+  ...alertRoutes,
   ...reportRoutes,
   ...syncRoutes,
   ...consoleRoutes,
