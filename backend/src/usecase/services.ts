@@ -5,6 +5,7 @@ import type { Settings } from '../infrastructure/settings';
 import { capabilities } from './capabilities';
 import type { Capability } from './capability';
 import { DataVersions } from './figures/dataVersions';
+import { seedRegions } from './regions/seedRegions';
 
 export type Dataset = 'real' | 'demo';
 
@@ -24,6 +25,7 @@ export async function openServices(settings: Settings, dataset: Dataset = 'real'
   const url = demo ? undefined : settings.DATABASE_URL;
   const folder = path.join(settings.STATE_DIR, demo ? 'demo-database' : 'database');
   const database = await openDatabase(url ? { url } : { folder }, log);
+  await seedRegions(database);
   return {
     ...database,
     settings,

@@ -1,14 +1,12 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { readSettings } from '../../src/infrastructure/settings';
 import { openServices } from '../../src/usecase/services';
+import { scratchState } from './scratchState';
 
-/** Creating an embedded database takes seconds, so tests copy one that is made here. */
+/** Creating a database with its regions takes seconds, so tests copy one that is made here. */
 export default async function makeEmptyState({ provide }) {
   if (!process.env.REAL_DATA) console.log('REAL_DATA is not set: tests on real data are skipped.');
-  const folder = mkdtempSync(path.join(tmpdir(), 'apt-empty-'));
-  if (!process.env.TEST_DATABASE_URL) await (await openServices(readSettings({ STATE_DIR: folder }))).close();
-  provide('emptyState', folder);
-  return () => rmSync(folder, { recursive: true });
+  const { name, environment, remove } = await scratchState();
+  await (await openServices(readSettings(environment))).close();
+  provide('emptyState', { folder: environment.STATE_DIR, database: name });
+  return remove;
 }

@@ -13,12 +13,13 @@ async function onServer(connectionString: string, statement: string) {
 }
 
 /** Settings for an empty database: a new one on the server if there is one, or else an embedded one. */
-export async function scratchState(serverUrl = process.env.TEST_DATABASE_URL) {
+export async function scratchState(serverUrl = process.env.TEST_DATABASE_URL, template = 'template1') {
   const STATE_DIR = await mkdtemp(path.join(tmpdir(), 'apt-state-'));
   const name = `apt_${randomUUID().replaceAll('-', '')}`;
-  if (serverUrl) await onServer(serverUrl, `create database ${name}`);
+  if (serverUrl) await onServer(serverUrl, `create database ${name} template ${template}`);
   const DATABASE_URL = serverUrl ? Object.assign(new URL(serverUrl), { pathname: name }).href : '';
   return {
+    name,
     environment: { STATE_DIR, DATABASE_URL, ADMIN_TOKEN, PORT: '0' },
     async remove() {
       if (serverUrl) await onServer(serverUrl, `drop database ${name} with (force)`);

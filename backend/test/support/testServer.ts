@@ -10,8 +10,9 @@ import { scratchState } from './scratchState';
 
 /** The real API on an empty database. Scheduled jobs run only through `runJob`. */
 export async function startTestServer(environment = {}) {
-  const state = await scratchState();
-  await cp(inject('emptyState'), state.environment.STATE_DIR, { recursive: true });
+  const empty = inject('emptyState');
+  const state = await scratchState(undefined, empty.database);
+  await cp(empty.folder, state.environment.STATE_DIR, { recursive: true });
   const settings = readSettings({ ...state.environment, ...environment });
   const services = await openServices(settings);
   const server = await listen(createApp(services, createApi(services, services)), settings);

@@ -13,6 +13,7 @@ export const regions = pgTable('regions', {
   nameEn: text(),
   lat: doublePrecision(),
   lng: doublePrecision(),
+  /** Nothing is filed under it: it was abolished or renumbered, or is a city that its wards stand for. */
   retired: boolean().notNull().default(false),
 });
 
