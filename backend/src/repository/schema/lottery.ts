@@ -1,4 +1,14 @@
-import { boolean, date, doublePrecision, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import type { EstimateEvidence, PricedUnitType } from '@apt/contract/api/lottery';
+import {
+  boolean,
+  date,
+  doublePrecision,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+} from 'drizzle-orm/pg-core';
 import { serialId } from './columns';
 
 export const lotteryNotices = pgTable('lottery_notices', {
@@ -42,4 +52,9 @@ export const lotteryFigures = pgTable('lottery_figures', {
   noticeId: integer().primaryKey(),
   /** The smallest region that the address names: 2, 5 or 10 digits. */
   regionCode: text(),
+  unitTypes: jsonb().$type<PricedUnitType[]>().notNull(),
+  /** Behind the estimate of the unit type that speaks for the offering. */
+  evidence: jsonb().$type<EstimateEvidence>(),
+  /** A hash of all that the figures came from, except deals. */
+  inputs: text().notNull(),
 });

@@ -55,6 +55,7 @@ export const schoolDistricts = pgTable('school_districts', {
   regionCode: text(),
   /** Every 시군구 with one of its schools. */
   regionCodes: jsonb().$type<string[]>().notNull(),
+  province: text(),
   /** Among the `rankedCount` districts of its level and province. Null without results. */
   rank: integer(),
   rankedCount: integer().notNull(),
