@@ -228,7 +228,10 @@ CREATE TABLE "listing_volumes" (
 --> statement-breakpoint
 CREATE TABLE "lottery_figures" (
 	"notice_id" integer PRIMARY KEY NOT NULL,
-	"region_code" text
+	"region_code" text,
+	"unit_types" jsonb NOT NULL,
+	"evidence" jsonb,
+	"inputs" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "lottery_notices" (
@@ -379,6 +382,7 @@ CREATE TABLE "school_districts" (
 	"name" text NOT NULL,
 	"region_code" text,
 	"region_codes" jsonb NOT NULL,
+	"province" text,
 	"rank" integer,
 	"ranked_count" integer NOT NULL,
 	"metric_score" double precision,

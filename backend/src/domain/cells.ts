@@ -59,3 +59,19 @@ export const longitudeCell = rangeCell(123, 133);
 /** A column that may be absent or blank. */
 export const optional = <Cell extends z.ZodType>(cell: Cell) =>
   cell.optional().transform((value) => value ?? null);
+
+/** These two are short enough to be part of a key, which has to fit in an index entry. */
+export const codeCell = textCell.max(40, 'is over 40 characters');
+export const nameCell = textCell.max(200, 'is over 200 characters');
+
+export const percentCell = textCell.transform((text) => text.replace(/\s*%$/, '')).pipe(rangeCell(0, 100));
+
+/** One of some values, each written as itself or by one of its other names. */
+export function choiceCell<Value extends string>(otherNames: Record<Value, string[]>) {
+  const values = Object.keys(otherNames) as Value[];
+  const plain = (text: string) => text.replace(/\s/g, '').toLowerCase();
+  const byName = new Map(
+    values.flatMap((value) => [value, ...otherNames[value]].map((name) => [plain(name), value])),
+  );
+  return cellOf((text) => byName.get(plain(text)) ?? null, `one of ${values.join(', ')}`);
+}

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  codeCell,
   dateCell,
   integerCell,
   latitudeCell,
@@ -10,8 +11,6 @@ import {
   textCell,
 } from '../cells';
 import { Refusal } from '../refusal';
-
-const codeCell = textCell.max(40, 'is over 40 characters');
 
 export const noticeRow = z.object({
   noticeNo: codeCell,

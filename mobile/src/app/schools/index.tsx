@@ -1,1 +1,0 @@
-export { RankingsScreen as default } from '@/screens/schools/RankingsScreen';
