@@ -19,6 +19,12 @@ export interface LiveDeal {
 /** A property's live deals of each kind, oldest first. */
 export type DealsByKind = Record<DealKind, LiveDeal[]>;
 
+export interface TradedProperty {
+  id: number;
+  regionCode: string;
+  deals: DealsByKind;
+}
+
 export const PRICED_KINDS = ['sale', 'lease'] as const;
 export type PricedKind = (typeof PRICED_KINDS)[number];
 

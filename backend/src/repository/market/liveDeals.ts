@@ -2,7 +2,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { fromDayNumber, toMonthNumber } from '@apt/contract/dates';
 import { sizeOf } from '@apt/contract/sizes';
 import { DEAL_KINDS, type DealKind, type PropertyType } from '@apt/contract/vocabulary';
-import { oldestFirst, type DealsByKind } from '../../domain/market/deals';
+import { oldestFirst, type DealsByKind, type TradedProperty } from '../../domain/market/deals';
 import type { Db } from '../../infrastructure/database/database';
 import { inBatches } from '../bulk';
 import { deals } from '../schema/deals';
@@ -87,12 +87,6 @@ export async function readLiveDeals(
     )
     .groupBy(deals.propertyId);
   return new Map(rows.map((row) => [row.propertyId, unpack(row)]));
-}
-
-export interface TradedProperty {
-  id: number;
-  regionCode: string;
-  deals: DealsByKind;
 }
 
 /** A district's properties of one type with their live deals, read in statements short enough to share a connection. */

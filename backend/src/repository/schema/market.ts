@@ -4,11 +4,16 @@ import {
   date,
   doublePrecision,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   smallint,
   text,
 } from 'drizzle-orm/pg-core';
+import type { PriceModel } from '../../domain/market/valuation';
+
+/** A whole number, except that a price by the m² under 100 keeps two decimals. */
+const price = doublePrecision;
 
 /** Headline figures of each size that has a deal. Land and whole buildings have the one size 0, priced by the m². */
 export const sizeFigures = pgTable(
@@ -25,21 +30,23 @@ export const sizeFigures = pgTable(
     leaseCount: integer().notNull(),
     monthlyCount: integer().notNull(),
 
-    latestSalePrice: integer(),
+    latestSalePrice: price(),
     latestSaleDate: date(),
     latestSaleFloor: smallint(),
-    latestLeasePrice: integer(),
+    latestSaleDirect: boolean(),
+    latestLeasePrice: price(),
     latestLeaseDate: date(),
-    latestMonthlyDeposit: integer(),
+    latestLeaseRenewal: boolean(),
+    latestMonthlyDeposit: price(),
     latestMonthlyRent: integer(),
     latestMonthlyDate: date(),
-    peakPrice: integer(),
+    peakPrice: price(),
     peakDate: date(),
 
-    marketPrice: integer(),
-    marketLow: integer(),
-    marketHigh: integer(),
-    leasePrice: integer(),
+    marketPrice: price(),
+    marketLow: price(),
+    marketHigh: price(),
+    leasePrice: price(),
     leaseRatio: doublePrecision(),
     yearChangePct: doublePrecision(),
   },
@@ -57,4 +64,18 @@ export const priceIndex = pgTable(
     logLevel: doublePrecision().notNull(),
   },
   (table) => [primaryKey({ columns: [table.regionCode, table.type, table.kind, table.month] })],
+);
+
+/** What was fitted beside a district's index, so that one property can be priced again without the others. */
+export const priceModels = pgTable(
+  'price_models',
+  {
+    districtCode: text().notNull(),
+    type: text().$type<PropertyType>().notNull(),
+    kind: text({ enum: ['sale', 'lease'] }).notNull(),
+    asOf: text().notNull(),
+    dealCount: integer().notNull(),
+    model: jsonb().$type<PriceModel>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.districtCode, table.type, table.kind] })],
 );

@@ -1,0 +1,152 @@
+import { group, quantile, sum } from 'd3-array';
+import { isPricedByArea } from '@apt/contract/sizes';
+import type { PropertyType } from '@apt/contract/vocabulary';
+import { curveThrough, valueAt, type Curve, type IndexPoint } from './curve';
+import { setsPriceLevel, type LiveDeal } from './deals';
+import { closePairs, fitFloorEffects, measureNoise } from './floors';
+import { fitDistrictCurve, fitDongCurve } from './priceIndex';
+import { monthsWithMarks, priceLinks } from './priceLinks';
+import { toEstimate, Valuation } from './valuation';
+import type { ErrorQuantiles, PriceBelief, PriceEstimate, PriceModel } from './valuation';
+
+/** A property's deals of one kind, in comparable units, oldest first. */
+export interface PropertyHistory {
+  id: number;
+  regionCode: string;
+  deals: LiveDeal[];
+}
+
+export interface SizePrice extends PriceEstimate {
+  yearAgoPrice: number | null;
+}
+
+export interface MarketIndex {
+  districtIndex: IndexPoint[];
+  dongIndexes: Map<string, IndexPoint[]>;
+  model: PriceModel;
+  dealCount: number;
+}
+
+/** The prices of one district, type and kind. */
+export interface DistrictMarket extends MarketIndex {
+  asOf: number;
+  priceOf(propertyId: number, size: number): SizePrice | null;
+}
+
+/** Long work that yields wherever it can be paused. */
+export type Steps<Result> = Generator<void, Result>;
+
+const FLOOR_MONTHS = 60;
+const CALIBRATION_MONTHS = 12;
+const QUIET_MONTHS_INDEXED = 6;
+const USUAL_ERRORS: ErrorQuantiles = { low: -1.28, middle: 0, high: 1.28 };
+const PRIOR_MISSES = 50;
+
+function usualNoise(type: PropertyType): number {
+  if (isPricedByArea(type) || type === 'shop' || type === 'office') return 0.25;
+  return type === 'villa' ? 0.08 : 0.04;
+}
+
+function calibrate(misses: number[]): ErrorQuantiles {
+  const trust = misses.length / (misses.length + PRIOR_MISSES);
+  const at = (share: number, usual: number) => usual + trust * ((quantile(misses, share) ?? usual) - usual);
+  const middle = at(0.5, USUAL_ERRORS.middle) / 2;
+  return {
+    low: Math.min(at(0.1, USUAL_ERRORS.low), middle - 0.5),
+    middle,
+    high: Math.max(at(0.9, USUAL_ERRORS.high), middle + 0.5),
+  };
+}
+
+/** `coveredMonths` is ascending and not empty, and no deal is later than its last. */
+export function* fitMarketIndex(
+  type: PropertyType,
+  properties: PropertyHistory[],
+  coveredMonths: number[],
+): Steps<MarketIndex> {
+  const sinceMonth = coveredMonths.at(-1)! - FLOOR_MONTHS;
+  const pairs = properties.flatMap(({ deals }) => closePairs(deals.filter(setsPriceLevel), sinceMonth));
+  const floorEffects = fitFloorEffects(pairs);
+  const noise = measureNoise(pairs, floorEffects, usualNoise(type));
+  const markedMonths = monthsWithMarks(properties.map(({ deals }) => deals));
+
+  const linksByDong = new Map<string, ReturnType<typeof priceLinks>>();
+  for (const [dong, members] of group(properties, ({ regionCode }) => regionCode)) {
+    yield;
+    linksByDong.set(
+      dong,
+      members.flatMap(({ deals }) => priceLinks(deals, markedMonths, noise)),
+    );
+  }
+  const district = fitDistrictCurve([...linksByDong.values()].flat());
+
+  const toPoints = (curve: Curve): IndexPoint[] =>
+    coveredMonths
+      .filter(
+        (month) => month >= curve.first && month < curve.first + curve.values.length + QUIET_MONTHS_INDEXED,
+      )
+      .map((month) => ({ month, logLevel: Math.round(valueAt(curve, month) * 1e5) / 1e5 + 0 }));
+  const dongIndexes = new Map<string, IndexPoint[]>();
+  for (const [dong, links] of linksByDong) {
+    yield;
+    dongIndexes.set(dong, district ? toPoints(fitDongCurve(links, district)) : []);
+  }
+  return {
+    districtIndex: district ? toPoints(district) : [],
+    dongIndexes,
+    model: { floorEffects, noise, errors: USUAL_ERRORS },
+    dealCount: sum(properties, ({ deals }) => deals.length),
+  };
+}
+
+/** What was known at the end of a month. */
+export const historiesUpTo = <History extends PropertyHistory>(
+  properties: History[],
+  month: number,
+): History[] =>
+  properties
+    .map((property) => ({ ...property, deals: property.deals.filter((deal) => deal.month <= month) }))
+    .filter(({ deals }) => deals.length > 0);
+
+/** Prices every size as of the last covered month, from the deals up to then. */
+export function* fitDistrictMarket(
+  type: PropertyType,
+  histories: PropertyHistory[],
+  coveredMonths: number[],
+): Steps<DistrictMarket> {
+  const asOf = coveredMonths.at(-1)!;
+  const properties = historiesUpTo(histories, asOf);
+  const fitted = yield* fitMarketIndex(type, properties, coveredMonths);
+  const curves = new Map([...fitted.dongIndexes].map(([dong, points]) => [dong, curveThrough(points)]));
+  const knowsLastYear = [asOf - 12, asOf].every((month) =>
+    fitted.districtIndex.some((point) => point.month === month),
+  );
+
+  const misses: number[][] = [];
+  const beliefs = new Map<number, Map<number, { now: PriceBelief | null; yearAgo: PriceBelief | null }>>();
+  for (const { id, regionCode, deals } of properties) {
+    yield;
+    const sizes = [...new Set(deals.map(({ size }) => size))];
+    const valuation = new Valuation(deals, curves.get(regionCode)!, fitted.model);
+    valuation.advanceTo(asOf - CALIBRATION_MONTHS);
+    const yearAgo = sizes.map((size) => (knowsLastYear ? valuation.belief(size) : null));
+    misses.push(valuation.missesUpTo(asOf));
+    valuation.advanceTo(asOf);
+    beliefs.set(
+      id,
+      new Map(sizes.map((size, at) => [size, { now: valuation.belief(size), yearAgo: yearAgo[at]! }])),
+    );
+  }
+
+  const errors = calibrate(misses.flat());
+  return {
+    ...fitted,
+    asOf,
+    model: { ...fitted.model, errors },
+    priceOf(propertyId, size) {
+      const { now, yearAgo } = beliefs.get(propertyId)?.get(size) ?? {};
+      if (!now) return null;
+      return { ...toEstimate(now, errors), yearAgoPrice: yearAgo ? toEstimate(yearAgo, errors).price : null };
+    },
+  };
+}

@@ -1,0 +1,88 @@
+import { max, min, sort } from 'd3-array';
+import { valueAt, type Curve, type IndexPoint } from './curve';
+import { CurveFit, type MonthSpan, type Smoothing } from './curveFit';
+import type { PriceLink } from './priceLinks';
+
+const DISTRICT_SMOOTHING: Smoothing = { monthsPerKnot: 1, usualStep: 0.03, usualBend: 0.01 };
+const DONG_SMOOTHING: Smoothing = { monthsPerKnot: 6, usualStep: 0.008, usualBend: 0.015 };
+/** A link this many standard deviations from the fit counts half. */
+const OUTLIER_DEVIATIONS = 3;
+const MARKET_VARIANCE_PER_MONTH = 0.04 ** 2;
+
+const changeOver = (curve: Curve, { from, to }: PriceLink): number =>
+  valueAt(curve, to) - valueAt(curve, from);
+const robustWeight = (miss: number, variance: number): number =>
+  1 / (variance + (miss / OUTLIER_DEVIATIONS) ** 2);
+
+/** A district's log price level by month. Null when no size has traded in two months. */
+export function fitDistrictCurve(links: PriceLink[]): Curve | null {
+  if (links.length === 0) return null;
+  const span = { first: min(links, ({ from }) => from)!, last: max(links, ({ to }) => to)! };
+
+  // The first fit doubts only what no market could do, so that one wild deal in a thin month cannot bend it.
+  const first = new CurveFit(span);
+  for (const { from, to, change, variance } of links) {
+    const plausible = variance + MARKET_VARIANCE_PER_MONTH * (to - from);
+    first.observe(from, to, change, (robustWeight(change, plausible) * plausible) / variance);
+  }
+  const rough = first.solve({ ...DISTRICT_SMOOTHING, monthsPerKnot: 3, usualStep: 0.09, usualBend: 0.03 });
+
+  const second = new CurveFit(span);
+  for (const link of links) {
+    const weight = robustWeight(link.change - changeOver(rough, link), link.variance);
+    second.observe(link.from, link.to, link.change, weight);
+  }
+  return second.solve(DISTRICT_SMOOTHING);
+}
+
+/** The district's curve plus a slow departure from it, which thin evidence shrinks to nothing. */
+export function fitDongCurve(links: PriceLink[], district: Curve): Curve {
+  const span: MonthSpan = { first: district.first, last: district.first + district.values.length - 1 };
+  const fit = new CurveFit(span);
+  for (const link of links) {
+    const departure = link.change - changeOver(district, link);
+    fit.observe(link.from, link.to, departure, robustWeight(departure, link.variance));
+  }
+  const { values } = fit.solve(DONG_SMOOTHING);
+  return { first: district.first, values: values.map((value, step) => value + district.values[step]!) };
+}
+
+export interface DistrictIndex {
+  points: IndexPoint[];
+  /** How much the district counts in its province. */
+  weight: number;
+}
+
+/**
+ * Chains the districts' changes, so that one joining, leaving or returning after a gap makes no step.
+ * Weights are fixed: weighting by each month's deals would let the mix of districts move the index.
+ */
+export function chainProvinceIndex(districts: DistrictIndex[]): IndexPoint[] {
+  const members = districts.map(({ points, weight }) => ({
+    weight,
+    levels: new Map(points.map(({ month, logLevel }) => [month, logLevel])),
+    lastMonth: -Infinity,
+    offset: 0,
+  }));
+  const months = sort(new Set(members.flatMap(({ levels }) => [...levels.keys()])));
+
+  let logLevel = 0;
+  return months.map((month) => {
+    const present = members.filter(({ levels }) => levels.has(month));
+    const freshest = max(present, ({ lastMonth }) => lastMonth)!;
+    if (freshest > -Infinity) {
+      let total = 0;
+      let weights = 0;
+      for (const { levels, offset, weight } of present.filter(({ lastMonth }) => lastMonth === freshest)) {
+        total += weight * (levels.get(month)! + offset);
+        weights += weight;
+      }
+      logLevel = total / weights;
+    }
+    for (const member of present) {
+      member.offset = logLevel - member.levels.get(month)!;
+      member.lastMonth = month;
+    }
+    return { month, logLevel };
+  });
+}

@@ -1,0 +1,172 @@
+import { group, sort } from 'd3-array';
+import { valueAt, type Curve } from './curve';
+import { setsPriceLevel, type LiveDeal } from './deals';
+import { floorBanding, type FloorEffects } from './floors';
+import { LevelFilter } from './levelFilter';
+import { middleOf, roundEstimate } from './numbers';
+
+/** A size with no deal of its own in this long gets no price. */
+export const EVIDENCE_MONTHS = 96;
+/** The filter's cost grows with the square of its sizes, so a mall with hundreds is split by area. */
+const MOST_SIBLINGS = 32;
+const BUSY_DAYS_BETWEEN_DEALS = 18;
+const FIRST_DAYS_BETWEEN_DEALS = 120;
+/** The filter's noise has heavy tails, so its core is narrower than the measured deviation. */
+const CORE_NOISE = 0.55;
+const MONTHLY_MARKET_VARIANCE = 0.01 ** 2;
+
+/** Where past deals fell around their estimates: the 10th, 50th and 90th percentiles, in standard deviations. */
+export interface ErrorQuantiles {
+  low: number;
+  middle: number;
+  high: number;
+}
+
+/** What is fitted for a district, type and kind, besides the index. */
+export interface PriceModel {
+  floorEffects: FloorEffects;
+  noise: number;
+  errors: ErrorQuantiles;
+}
+
+/** The log price of a size's typical floor, and the standard deviation of a new deal around it. */
+export interface PriceBelief {
+  logPrice: number;
+  deviation: number;
+}
+
+export interface PriceEstimate {
+  price: number;
+  low: number;
+  high: number;
+}
+
+export interface WeightedDeal {
+  deal: LiveDeal;
+  /** Its price brought to the valuation's month, size and typical floor. */
+  adjustedPrice: number;
+  weight: number;
+}
+
+interface SizeState {
+  filter: LevelFilter;
+  slot: number;
+  typicalFloorEffect: number;
+  lastMonth: number;
+}
+
+const firstDayAfter = (month: number): number => Math.ceil((month + 1 - 1970 * 12) * 30.4375) + 1;
+
+export function toEstimate({ logPrice, deviation }: PriceBelief, errors: ErrorQuantiles): PriceEstimate {
+  const at = (quantile: number) => roundEstimate(Math.exp(logPrice + quantile * deviation));
+  return { price: at(errors.middle), low: at(errors.low), high: at(errors.high) };
+}
+
+/** Walks forward through one property's deals of one kind, and prices its sizes from the deals passed so far. */
+export class Valuation {
+  private readonly deals: LiveDeal[];
+  private readonly sizes = new Map<number, SizeState>();
+  private readonly bandOf: (deal: LiveDeal) => number;
+  private passed = 0;
+  private month = 0;
+  private daysBetweenDeals = FIRST_DAYS_BETWEEN_DEALS;
+
+  constructor(
+    deals: LiveDeal[],
+    private readonly index: Curve,
+    private readonly model: PriceModel,
+  ) {
+    this.deals = deals.filter(setsPriceLevel);
+    this.bandOf = floorBanding(this.deals);
+    const bySize = group(this.deals, ({ size }) => size);
+    const sizes = sort(bySize.keys());
+    for (let start = 0; start < sizes.length; start += MOST_SIBLINGS) {
+      const siblings = sizes.slice(start, start + MOST_SIBLINGS);
+      const filter = new LevelFilter(siblings, model.noise);
+      siblings.forEach((size, slot) => {
+        const typicalFloorEffect = middleOf(bySize.get(size)!.map((deal) => this.floorEffect(deal)));
+        this.sizes.set(size, { filter, slot, typicalFloorEffect, lastMonth: -1 });
+      });
+    }
+  }
+
+  /** Takes in the deals up to the end of a month. Months must not go back. */
+  advanceTo(month: number, afterEach?: (deal: LiveDeal, miss: number) => void): this {
+    this.month = month;
+    for (; this.passed < this.deals.length && this.deals[this.passed]!.month <= month; this.passed++) {
+      const deal = this.deals[this.passed]!;
+      const state = this.sizes.get(deal.size)!;
+      const { filter, slot } = state;
+      const days = this.passed > 0 ? deal.day - this.deals[this.passed - 1]!.day : 0;
+      if (days > 0) this.daysBetweenDeals += 0.1 * (days - this.daysBetweenDeals);
+
+      const floorEffect = this.floorEffect(deal) - state.typicalFloorEffect;
+      const level = Math.log(deal.price) - floorEffect - valueAt(this.index, deal.month);
+      const expected = filter.levels[slot]!;
+      filter.observe(deal.day, slot, level, (CORE_NOISE * this.noise()) ** 2);
+      state.lastMonth = deal.month;
+      afterEach?.(deal, level - expected);
+    }
+    return this;
+  }
+
+  belief(size: number): PriceBelief | null {
+    const state = this.sizes.get(size);
+    if (!state || state.lastMonth <= this.month - EVIDENCE_MONTHS) return null;
+    const levelVariance = state.filter.varianceOn(firstDayAfter(this.month), state.slot);
+    return {
+      logPrice: state.filter.levels[state.slot]! + valueAt(this.index, this.month),
+      deviation: Math.sqrt(levelVariance + this.noise() ** 2 + MONTHLY_MARKET_VARIANCE),
+    };
+  }
+
+  estimate(size: number): PriceEstimate | null {
+    const belief = this.belief(size);
+    return belief && toEstimate(belief, this.model.errors);
+  }
+
+  /** Advances from the start, and gives the deals whose weighted geometric mean is the size's price. */
+  explain(size: number, month: number): WeightedDeal[] {
+    const state = this.sizes.get(size);
+    if (!state) return [];
+    const { filter, slot } = state;
+    const steps: { deal: LiveDeal; level: number; gain: number }[] = [];
+    this.advanceTo(month, (deal, miss) => {
+      if (this.sizes.get(deal.size)!.filter !== filter) return;
+      const level = filter.levels[slot]!;
+      const gain = filter.gains[slot]!;
+      steps.push(
+        steps.length === 0 ? { deal, level, gain: 1 } : { deal, level: level + (1 - gain) * miss, gain },
+      );
+    });
+
+    const belief = this.belief(size);
+    if (!belief) return [];
+    const toNow = valueAt(this.index, month) + this.model.errors.middle * belief.deviation;
+    let remaining = 1;
+    return steps.reverse().map(({ deal, level, gain }) => {
+      const weight = remaining * gain;
+      remaining -= weight;
+      return { deal, adjustedPrice: roundEstimate(Math.exp(level + toNow)), weight };
+    });
+  }
+
+  /** Advances to a month, and gives each later deal's miss from the estimate of the month before, in deviations. */
+  missesUpTo(lastMonth: number): number[] {
+    return this.deals.slice(this.passed).flatMap((deal) => {
+      if (deal.month > lastMonth) return [];
+      const belief = this.advanceTo(deal.month - 1).belief(deal.size);
+      return belief ? [(Math.log(deal.price) - belief.logPrice) / belief.deviation] : [];
+    });
+  }
+
+  private floorEffect(deal: LiveDeal): number {
+    return this.model.floorEffects[this.bandOf(deal)]!;
+  }
+
+  /** Where deals are rare, buyers have little to go by and prices scatter more. */
+  private noise(): number {
+    const thinness = Math.max(0, Math.log(this.daysBetweenDeals / BUSY_DAYS_BETWEEN_DEALS));
+    return this.model.noise * (1 + 0.4 * thinness);
+  }
+}
