@@ -271,6 +271,16 @@ CREATE TABLE "price_index" (
 	CONSTRAINT "price_index_region_code_type_kind_month_pk" PRIMARY KEY("region_code","type","kind","month")
 );
 --> statement-breakpoint
+CREATE TABLE "price_models" (
+	"district_code" text NOT NULL,
+	"type" text NOT NULL,
+	"kind" text NOT NULL,
+	"as_of" text NOT NULL,
+	"deal_count" integer NOT NULL,
+	"model" jsonb NOT NULL,
+	CONSTRAINT "price_models_district_code_type_kind_pk" PRIMARY KEY("district_code","type","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "size_figures" (
 	"property_id" integer NOT NULL,
 	"size" integer NOT NULL,
@@ -279,20 +289,22 @@ CREATE TABLE "size_figures" (
 	"sale_count" integer NOT NULL,
 	"lease_count" integer NOT NULL,
 	"monthly_count" integer NOT NULL,
-	"latest_sale_price" integer,
+	"latest_sale_price" double precision,
 	"latest_sale_date" date,
 	"latest_sale_floor" smallint,
-	"latest_lease_price" integer,
+	"latest_sale_direct" boolean,
+	"latest_lease_price" double precision,
 	"latest_lease_date" date,
-	"latest_monthly_deposit" integer,
+	"latest_lease_renewal" boolean,
+	"latest_monthly_deposit" double precision,
 	"latest_monthly_rent" integer,
 	"latest_monthly_date" date,
-	"peak_price" integer,
+	"peak_price" double precision,
 	"peak_date" date,
-	"market_price" integer,
-	"market_low" integer,
-	"market_high" integer,
-	"lease_price" integer,
+	"market_price" double precision,
+	"market_low" double precision,
+	"market_high" double precision,
+	"lease_price" double precision,
 	"lease_ratio" double precision,
 	"year_change_pct" double precision,
 	CONSTRAINT "size_figures_property_id_size_pk" PRIMARY KEY("property_id","size")
