@@ -368,7 +368,7 @@ CREATE TABLE "error_reports" (
 	"claimed_price" integer NOT NULL,
 	"note" text NOT NULL,
 	"status" text DEFAULT 'submitted' NOT NULL,
-	"request_id" uuid,
+	"request_id" text,
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint

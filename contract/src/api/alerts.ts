@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { idParams, recordId, typedText } from '../fields';
 import { offsetPaging, pageOf } from '../paging';
-import { LANGUAGES } from '../vocabulary';
+import { dealKind, LANGUAGES } from '../vocabulary';
 
 /** Under the 30 to 60 seconds after which proxies and carriers cut a silent connection. */
 export const PUSH_WAIT_SECONDS = 25;
@@ -19,7 +19,13 @@ const pushMessage = z.object({
 });
 export type PushMessage = z.infer<typeof pushMessage>;
 
-const alert = pushMessage.extend({ userId: z.string(), createdAt: z.iso.datetime(), read: z.boolean() });
+const alert = pushMessage.extend({
+  userId: z.string(),
+  createdAt: z.iso.datetime(),
+  read: z.boolean(),
+  /** Where to find the deal on its property. Null for listings. */
+  deal: z.object({ kind: dealKind, size: z.number().int() }).nullable(),
+});
 export type Alert = z.infer<typeof alert>;
 
 export const listAlerts = endpoint({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { koreanDate } from '../dates';
 import { endpoint } from '../endpoint';
 import { idParams, isoDate, money, recordId, typedText } from '../fields';
 import { offsetPaging, pageOf } from '../paging';
@@ -19,12 +20,12 @@ export const newReport = z.object({
   /** The deal whose price is wrong. */
   transactionId: recordId.nullish(),
   kind: dealKind.nullish(),
-  dealDate: isoDate.nullish(),
+  dealDate: isoDate.refine((date) => date <= koreanDate(new Date()), 'must not be in the future').nullish(),
   areaM2: z.number().positive().max(100_000_000).nullish(),
   claimedPrice: money.min(1),
   note: typedText(MAX_NOTE_LENGTH).default(''),
   /** Made up by the sender. Sending it again gives the first report, so a lost reply is safe to retry. */
-  requestId: z.uuid().optional(),
+  requestId: typedText(100).min(1).optional(),
 });
 export type NewReport = z.input<typeof newReport>;
 

@@ -3,9 +3,23 @@ import { useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+const resets = new Map<string, () => void>();
+
 /** A store of plain values that survives a restart. Change it with its `setState`. */
-export const createDeviceStore = <State extends object>(name: string, initial: State) =>
-  create<State>()(persist(() => initial, { name, storage: createJSONStorage(() => AsyncStorage) }));
+export function createDeviceStore<State extends object>(name: string, initial: State) {
+  const store = create<State>()(
+    persist(() => initial, { name, storage: createJSONStorage(() => AsyncStorage) }),
+  );
+  resets.set(name, () => store.setState(initial, true));
+  return store;
+}
+
+/** Also erases stores whose screens have not been loaded yet. */
+export async function eraseDeviceExcept(...kept: string[]): Promise<void> {
+  for (const [name, reset] of resets) if (!kept.includes(name)) reset();
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => !kept.includes(key)));
+}
 
 interface Restorable {
   persist: { hasHydrated(): boolean; onFinishHydration(listener: () => void): () => void };

@@ -1,6 +1,6 @@
 import { REPORT_PROBLEMS, REPORT_STATUSES } from '@apt/contract/api/reports';
 import type { DealKind } from '@apt/contract/vocabulary';
-import { date, doublePrecision, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { date, doublePrecision, index, integer, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { owner } from './accounts';
 import { instant, serialId } from './columns';
 import { properties } from './properties';
@@ -21,7 +21,7 @@ export const errorReports = pgTable(
     claimedPrice: integer().notNull(),
     note: text().notNull(),
     status: text({ enum: REPORT_STATUSES }).notNull().default('submitted'),
-    requestId: uuid(),
+    requestId: text(),
     createdAt: instant().notNull(),
   },
   (table) => [uniqueIndex().on(table.userId, table.requestId), index().on(table.propertyId)],

@@ -1,5 +1,6 @@
 import type { Alert, PushMessage } from '@apt/contract/api/alerts';
 import { toPage, type OffsetPaging, type Page } from '@apt/contract/paging';
+import { sizeOf } from '@apt/contract/sizes';
 import type { Language } from '@apt/contract/vocabulary';
 import { alertText } from '../../domain/alerts/alertText';
 import { found } from '../../domain/refusal';
@@ -36,6 +37,7 @@ export async function readInbox(
     userId: String(userId),
     createdAt: row.createdAt.toISOString(),
     read: row.read,
+    deal: row.event.kind === 'deal' ? { kind: row.event.dealKind, size: sizeOf(row.event.areaM2) } : null,
   }));
   return { ...toPage(alerts, total, paging), unread };
 }

@@ -3,20 +3,24 @@ import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ToastOutlet } from '@/components/ui';
+import { createBackendPushChannel } from '@/lib/push/backendPushChannel';
 import { useIsRestored } from '@/store/deviceStore';
 import { usePreferences } from '@/store/preferences';
 import { fontFiles } from '@/theme/fontFiles';
 import { ThemeRoot } from '@/theme/ThemeRoot';
-import { DataRoot } from './DataRoot';
+import { DataRoot, useIsDataRestored } from './DataRoot';
 import { SignInSheet } from './SignInSheet';
 import { StatusStrips } from './StatusStrips';
-import { ToastOutlet } from './ToastOutlet';
 
 void SplashScreen.preventAutoHideAsync();
 
+const pushChannel = createBackendPushChannel();
+
 export function AppRoot() {
   const [fontsLoaded, fontError] = useFonts({ ...fontFiles, ...Ionicons.font });
-  const ready = useIsRestored(usePreferences) && (fontsLoaded || fontError !== null);
+  const dataRestored = useIsDataRestored();
+  const ready = useIsRestored(usePreferences) && dataRestored && (fontsLoaded || fontError !== null);
 
   useEffect(() => {
     if (ready) void SplashScreen.hideAsync();
@@ -26,7 +30,7 @@ export function AppRoot() {
   return (
     <GestureHandlerRootView>
       <ThemeRoot>
-        <DataRoot>
+        <DataRoot push={pushChannel}>
           <StatusStrips>
             <Stack screenOptions={{ headerShown: false }} />
           </StatusStrips>

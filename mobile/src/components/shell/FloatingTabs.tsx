@@ -2,7 +2,9 @@ import { Tabs } from 'expo-router';
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { Icon, TAB_BAR, Tap, Text, UnderTabBar } from '@/components/ui';
+import { UnreadBadge } from '@/components/watch/UnreadBadge';
 import { useNavigationText } from '@/i18n/navigation';
+import { useUnreadCount } from '@/lib/api/alerts';
 import { floating } from '@/theme/elevation';
 
 const TABS = [
@@ -17,6 +19,7 @@ type BarProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>>[0
 
 function Bar({ state, navigation, insets }: BarProps) {
   const t = useNavigationText();
+  const unread = useUnreadCount();
   return (
     <View
       pointerEvents="box-none"
@@ -30,11 +33,12 @@ function Bar({ state, navigation, insets }: BarProps) {
       >
         {TABS.filter(({ route }) => state.routeNames.includes(route)).map(({ route, text, icon }) => {
           const active = state.routes[state.index]?.name === route;
+          const count = route === 'more' ? unread : 0;
           return (
             <Tap
               key={route}
               role="tab"
-              label={t(text)}
+              label={count > 0 ? `${t(text)}, ${t('unread', { count })}` : t(text)}
               aria-selected={active}
               onPress={() => navigation.navigate(route)}
               className="flex-1 items-center justify-center"
@@ -52,6 +56,7 @@ function Bar({ state, navigation, insets }: BarProps) {
               >
                 {t(text)}
               </Text>
+              <UnreadBadge count={count} className="absolute left-1/2 top-1 ml-1" />
             </Tap>
           );
         })}

@@ -15,6 +15,7 @@ import { UnderTabBar, useBottomClearance } from './clearance';
 import { Footer } from './Page';
 import { RoundButton } from './RoundButton';
 import { Text } from './Text';
+import { ToastOutlet } from './ToastOutlet';
 
 // The modal always listens for Android's back button, which the web reports as an error.
 if (Platform.OS === 'web') BackHandler.addEventListener = () => ({ remove() {} });
@@ -92,8 +93,9 @@ export function Sheet({
           </View>
           <UnderTabBar value={false}>
             {scroll ? <SheetScroller>{children}</SheetScroller> : <View className="flex-1">{children}</View>}
+            {footer ? <Footer>{footer}</Footer> : null}
+            <ToastOutlet inSheet />
           </UnderTabBar>
-          {footer ? <Footer>{footer}</Footer> : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -21,6 +21,7 @@ export { TabStrip } from './TabStrip';
 export { Tag } from './Tag';
 export { Tap } from './Tap';
 export { Text } from './Text';
+export { ToastOutlet } from './ToastOutlet';
 export { Toggle } from './Toggle';
 export type { Tone } from './tones';
 export { WideButton } from './WideButton';

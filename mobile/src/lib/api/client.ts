@@ -21,11 +21,16 @@ function backendOrigin(): string {
 
 export const http = axios.create({ baseURL: backendOrigin() + API_PREFIX, timeout: REQUEST_TIMEOUT_MS });
 
-http.interceptors.request.use((request) => {
-  const { session } = useSession.getState();
-  if (session) request.headers.setAuthorization(`Bearer ${session.token}`);
-  return request;
-});
+// Synchronous, so that a call carries the session of the moment at which it was made.
+http.interceptors.request.use(
+  (request) => {
+    const { session } = useSession.getState();
+    if (session) request.headers.setAuthorization(`Bearer ${session.token}`);
+    return request;
+  },
+  null,
+  { synchronous: true },
+);
 
 export async function callApi<E extends Endpoint>(
   endpoint: E,
@@ -36,10 +41,10 @@ export async function callApi<E extends Endpoint>(
   return reply.data;
 }
 
-/** The server's reason for refusing a call. Undefined for a failure that may pass: a timeout, a 429 or a 5xx. */
+/** The server's reason for refusing a call. Undefined for a failure that may pass: a timeout, a 5xx or a busy address. */
 export function refusalOf(error: unknown): { status: number; code: string; message: string } | undefined {
   const response = isAxiosError(error) ? error.response : undefined;
-  if (!response || response.status >= 500 || response.status === 429) return undefined;
+  if (!response || response.status >= 500) return undefined;
   const reason = errorReply.safeParse(response.data).data?.error;
-  return reason && { status: response.status, ...reason };
+  return reason && reason.code !== 'too_many' ? { status: response.status, ...reason } : undefined;
 }

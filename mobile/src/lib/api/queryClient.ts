@@ -1,19 +1,46 @@
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
+import { isCancel } from 'axios';
 import { useCommonText } from '@/i18n/common';
-import { showToast } from '@/store/toast';
+import { hideToast, showToast, useToast } from '@/store/toast';
 import { refusalOf } from './client';
 
-function offerRetry(error: unknown): void {
-  if (refusalOf(error)) return;
-  showToast(useCommonText.now('loadFailed'), {
-    label: useCommonText.now('retry'),
-    onPress: () =>
-      void queryClient.refetchQueries({ type: 'active', predicate: ({ state }) => state.status === 'error' }),
-  });
-}
+const t = useCommonText.now;
+
+export const offerRetry = (message: string, retry: () => unknown): void =>
+  showToast(message, { label: t('retry'), onPress: retry });
+
+const mayPass = (error: unknown): boolean => !refusalOf(error) && !isCancel(error);
+
+const refetchFailed = () =>
+  queryClient.refetchQueries({ type: 'active', predicate: ({ state }) => state.status === 'error' });
 
 export const queryClient: QueryClient = new QueryClient({
-  queryCache: new QueryCache({ onError: offerRetry }),
-  // A silent retry would double the wait before the toast.
-  defaultOptions: { queries: { staleTime: 60_000, retry: false } },
+  queryCache: new QueryCache({
+    onError(error, query) {
+      if (mayPass(error) && !query.meta?.silent) offerRetry(t('loadFailed'), refetchFailed);
+    },
+  }),
+  mutationCache: new MutationCache({
+    // Once the user has tried again by hand, the old offer would send the same thing twice.
+    onMutate() {
+      if (useToast.getState().toast?.action?.label === t('retry')) hideToast();
+    },
+    onError(error, variables, _before, mutation) {
+      if (!mayPass(error)) return;
+      // Another failure comes back to this handler.
+      offerRetry(t(onlineManager.isOnline() ? 'sendFailed' : 'offlineNotSent'), () =>
+        mutation.execute(variables).catch(() => {}),
+      );
+    },
+  }),
+  defaultOptions: {
+    queries: {
+      staleTime: 60_000,
+      // Offline, a retry waits for the connection. Online, a silent one would double the wait for the toast.
+      retry: () => !onlineManager.isOnline(),
+      retryDelay: 0,
+    },
+    // A change that waited unseen for the connection would be lost when the app closes.
+    mutations: { networkMode: 'always' },
+  },
 });

@@ -1,6 +1,3 @@
-import { getHealth } from '@apt/contract/api/system';
-import { useQuery } from '@tanstack/react-query';
-import { endpointQuery, KEEP_OFFLINE } from './queries';
+import { useDataset } from '@/store/dataset';
 
-export const useIsDemo = (): boolean =>
-  useQuery({ ...endpointQuery(getHealth, {}), ...KEEP_OFFLINE }).data?.demo ?? false;
+export const useIsDemo = (): boolean => useDataset(({ demo }) => demo === true);

@@ -1,13 +1,30 @@
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { TAB_BAR, Tap, Text, useBottomClearance } from '@/components/ui';
+import { create } from 'zustand';
 import { hideToast, useToast } from '@/store/toast';
 import { floating } from '@/theme/elevation';
+import { TAB_BAR, useBottomClearance } from './clearance';
+import { Tap } from './Tap';
+import { Text } from './Text';
 
 const SHOWN_MS = { plain: 4000, withAction: 10_000 };
 
-export function ToastOutlet() {
-  const { toast } = useToast();
+const useSheetOutlets = create(() => ({ ids: [] as string[] }));
+
+/** A sheet covers the whole app, so while any is open the toast shows in the topmost. */
+function useIsOnTop(inSheet: boolean): boolean {
+  const id = useId();
+  useEffect(() => {
+    if (!inSheet) return;
+    useSheetOutlets.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useSheetOutlets.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id, inSheet]);
+  return useSheetOutlets(({ ids }) => ids.at(-1) === (inSheet ? id : undefined));
+}
+
+export function ToastOutlet({ inSheet = false }: { inSheet?: boolean }) {
+  const onTop = useIsOnTop(inSheet);
+  const toast = useToast((state) => (onTop ? state.toast : null));
   const bottom = useBottomClearance() + TAB_BAR.height + TAB_BAR.margin;
 
   useEffect(() => {

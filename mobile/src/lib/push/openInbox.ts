@@ -1,0 +1,3 @@
+import { router } from 'expo-router';
+
+export const openInbox = (): void => router.navigate('/watchlist?tab=alerts');
