@@ -434,6 +434,15 @@ CREATE TABLE "schools" (
 	"lng" double precision NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "region_tallies" (
+	"region_code" text NOT NULL,
+	"type" text NOT NULL,
+	"deal_count" integer NOT NULL,
+	"tally" json NOT NULL,
+	"marked_from" json,
+	CONSTRAINT "region_tallies_region_code_type_pk" PRIMARY KEY("region_code","type")
+);
+--> statement-breakpoint
 CREATE TABLE "data_versions" (
 	"topic" text PRIMARY KEY NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL

@@ -38,10 +38,17 @@ export type DealColumns = z.infer<typeof dealColumns>;
 const trend = z.object({
   kind: dealKind,
   size: z.number().int(),
-  /** From the first deal of this size and kind to the district's last covered month. */
+  /** From the size's first deal of any kind to the district's last covered month. None without a deal of this kind. */
   months: z.array(trendMonth),
-  /** `offMarket` are direct sales or renewed leases. Sales of a share are left out. */
-  deals: z.object({ ordinary: dealColumns, offMarket: dealColumns, cancelled: dealColumns }).nullable(),
+  /** `offMarket` are direct sales or renewed leases. `shares` count in volume and have no comparable price. */
+  deals: z
+    .object({
+      ordinary: dealColumns,
+      offMarket: dealColumns,
+      cancelled: dealColumns,
+      shares: dealColumns.pick({ days: true }),
+    })
+    .nullable(),
   /**
    * From this month on, off-market deals are marked and stay out of `price`. That alone multiplies it by `shift`,
    * so divide by it in any change across the month.

@@ -1,3 +1,4 @@
 import type { Capability } from '../capability';
+import { refreshStatistics } from './refreshStatistics';
 
-export const statisticsCapability: Capability = {};
+export const statisticsCapability: Capability = { refresh: refreshStatistics };

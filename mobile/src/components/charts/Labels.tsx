@@ -11,7 +11,7 @@ import type { Frame, Panel } from './layout';
 import { knownIn, type Track } from './model';
 import { intersect, middleOf, type Span } from './time';
 import { TICK_WIDTH, timeTicks } from './timeTicks';
-import { timeTickText, valueText } from './wording';
+import { gapText, timeTickText, valueText } from './wording';
 import { xAt } from './zoom';
 
 export const AXIS_FONT_SIZE = 11;
@@ -104,7 +104,6 @@ function Extremes({ frame, live, track, panel }: LabelsProps & { track: Track; p
 
 /** The text within the plot: dates, the names of gaps, and peaks and troughs. */
 export function Labels({ frame, live }: LabelsProps) {
-  const t = useChartText();
   const format = useFormat();
   const { model, view, drawn, panels, width, height, x } = frame;
   const placed = { live, width };
@@ -112,8 +111,8 @@ export function Labels({ frame, live }: LabelsProps) {
   for (const gap of model.gaps) {
     const shown = intersect(gap, view);
     const isFree = namedGaps.every(({ start, end }) => shown.end <= start || shown.start >= end);
-    if (isFree && x(shown.end) - x(shown.start) >= NARROWEST_NAMED_GAP)
-      namedGaps.push({ ...shown, label: gap.label ?? t('noData') });
+    if (isFree && !gap.partial && x(shown.end) - x(shown.start) >= NARROWEST_NAMED_GAP)
+      namedGaps.push({ ...shown, label: gapText(gap) });
   }
   return (
     <>

@@ -11,10 +11,10 @@ import { indicesIn, type ChartModel } from './model';
 import { DOT_OUTLINES, hatchPath, OFF_SCALE_OUTLINE } from './paths';
 import { holds, overlaps, spanOf, type Span } from './time';
 import type { Series } from './types';
-import { spanText } from './wording';
+import { gapText, spanText } from './wording';
 
 const BOX = 'M1 1h14v10H1z';
-const MOST_NAMED_GAPS = 2;
+const MOST_NAMED_GAPS = 3;
 
 function Key({ label, children }: PropsWithChildren<{ label: string }>) {
   return (
@@ -83,13 +83,13 @@ export const Legend = memo(function Legend({
     return first < past && !isRead(track, model);
   });
   const gaps = model.gaps.filter((gap) => overlaps(gap, view));
-  const gapNames = gaps.map(({ label = t('noData'), ...gap }) =>
-    gaps.length > MOST_NAMED_GAPS ? label : `${label} (${spanText(gap, format)})`,
+  const gapNames = gaps.map((gap) =>
+    gaps.length > MOST_NAMED_GAPS ? gapText(gap) : `${gapText(gap)} (${spanText(gap, format)})`,
   );
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-1">
-      {dots.map(({ series }, index) => (
-        <SeriesKey key={index} series={series} />
+      {[...new Map(dots.map(({ series }) => [series.label, series]))].map(([label, series]) => (
+        <SeriesKey key={label} series={series} />
       ))}
       {overflows && (
         <Key label={t('offScale')}>

@@ -9,8 +9,9 @@ import { Explorer } from './Explorer';
 import { GUTTER, layOut } from './layout';
 import { Legend } from './Legend';
 import { MarkList } from './MarkList';
-import { buildModel, rebase, type ChartModel } from './model';
+import { buildModel, type ChartModel } from './model';
 import { PeriodBar } from './PeriodBar';
+import { asIndices, withReferencesAligned } from './rebase';
 import { holds, intersect, toDateRange } from './time';
 import type { ChartData, ChartView, Period } from './types';
 import { useViewport } from './useViewport';
@@ -45,7 +46,10 @@ function Chart({
 
   const viewport = useViewport(source, initialPeriod);
   const { view, settled, limits, period, controls } = viewport;
-  const model = useMemo(() => (rebased ? rebase(source, settled) : source), [source, rebased, settled]);
+  const model = useMemo(
+    () => (rebased ? asIndices : withReferencesAligned)(source, settled),
+    [source, rebased, settled],
+  );
   const grain = grainInView(model, view);
   const buckets = useMemo(() => readBuckets(model, grain), [model, grain]);
   const frame = useMemo(

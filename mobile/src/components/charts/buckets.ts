@@ -1,5 +1,5 @@
 import { median, minIndex, sum } from 'd3-array';
-import { indicesIn, type ChartModel, type Track } from './model';
+import { indicesIn, type ChartModel, type GapSpan, type Track } from './model';
 import { bucketAt, bucketsOver, grainFor, holds, intersect, middleOf, overlaps, type Span } from './time';
 import type { Grain } from './types';
 
@@ -26,8 +26,8 @@ const MOST_STOPS = 400;
 export const grainInView = ({ finest, hasBars }: ChartModel, view: Span): Grain =>
   grainFor(view, finest, hasBars ? MOST_BARS : MOST_STOPS);
 
-const liesInGap = (gaps: Span[], span: Span): boolean =>
-  gaps.some(({ start, end }) => start <= span.start && end >= span.end);
+const liesInGap = (gaps: GapSpan[], span: Span): boolean =>
+  gaps.some(({ start, end, partial }) => !partial && start <= span.start && end >= span.end);
 
 const plain = (value: number | undefined): Reading | null =>
   value === undefined || Number.isNaN(value) ? null : { value, high: value };

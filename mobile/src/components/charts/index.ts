@@ -1,4 +1,6 @@
 export { ChartGhost } from './ChartGhost';
+export { gapsIn, provisionalFrom } from './coverage';
+export { SaveCsvButton } from './SaveCsvButton';
 export { Sparkline } from './Sparkline';
 export { TimeChart } from './TimeChart';
-export type { ChartMark, ChartView, DateRange, Gap, Point, Series, Unit } from './types';
+export type { ChartData, ChartMark, ChartView, DateRange, Gap, Point, Series, Unit } from './types';

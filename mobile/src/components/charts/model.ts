@@ -1,11 +1,8 @@
 import { bisectLeft } from 'd3-array';
 import { isMonth, middleOf, spanOf, type Span } from './time';
-import type { ChartData, ChartMark, Grain, Series, Unit } from './types';
+import type { ChartData, ChartMark, Gap, Grain, Series, Unit } from './types';
 
-export interface GapSpan extends Span {
-  label?: string;
-  series?: readonly string[];
-}
+export type GapSpan = Span & Omit<Gap, 'from' | 'to'>;
 
 /** A series in time order, as columns. An unknown value is NaN. */
 export interface Track {
@@ -54,7 +51,12 @@ function toTrack(series: Series, entries: Entry[], unit: Unit, allGaps: GapSpan[
   const gaps = allGaps.filter((gap) => gap.series?.includes(series.label) ?? true);
   const isJoined = series.type !== 'dots' && series.type !== 'bars';
   const kept = isJoined
-    ? [...entries, ...gaps.map(({ start, end }) => ({ start, end, value: NaN, high: NaN }))]
+    ? [
+        ...entries,
+        ...gaps
+          .filter(({ partial }) => !partial)
+          .map(({ start, end }) => ({ start, end, value: NaN, high: NaN })),
+      ]
     : entries.filter(({ value }) => !Number.isNaN(value));
   kept.sort((a, b) => middleOf(a) - middleOf(b));
   return {
@@ -82,7 +84,7 @@ export function buildModel(data: ChartData): ChartModel | null {
   const tracks = data.series.map((series) => {
     const entries = entriesOf(series);
     for (const { start, end, value } of entries) {
-      if (Number.isNaN(value)) continue;
+      if (Number.isNaN(value) || (series.type === 'line' && series.startsOn)) continue;
       extent.start = Math.min(extent.start, start);
       extent.end = Math.max(extent.end, end);
     }
@@ -126,17 +128,4 @@ export function knownIn(track: Track, span: Span): TimedValue[] {
     .slice(first, past)
     .map((time, step) => ({ time, value: track.values[first + step]! }))
     .filter(({ value }) => !Number.isNaN(value));
-}
-
-/** Sets every line to 100 at the first date in view by which all of them have begun. */
-export function rebase(model: ChartModel, view: Span): ChartModel {
-  const known = model.tracks.map((track) => (track.series.type === 'line' ? knownIn(track, view) : []));
-  const baseTime = Math.max(...known.map((points) => points[0]?.time ?? -Infinity));
-  const tracks = model.tracks.map((track, index): Track => {
-    if (track.series.type !== 'line') return track;
-    const base = known[index]!.find(({ time }) => time >= baseTime) ?? known[index]![0];
-    const values = track.values.map((value) => (base?.value ? (value / base.value) * 100 : NaN));
-    return { ...track, unit: 'index', values, highs: values };
-  });
-  return { ...model, tracks };
 }

@@ -43,6 +43,8 @@ interface LineSeries extends Named {
   thin?: boolean;
   /** Marks the peak and the trough of what is in view. */
   extremes?: boolean;
+  /** For an index: the label of a line, to whose value it is scaled where the view begins. */
+  startsOn?: string;
 }
 
 export type DotShape = 'dot' | 'square' | 'ring' | 'diamond' | 'cross';
@@ -78,7 +80,11 @@ export type Series = LineSeries | DotSeries | BandSeries | BarSeries | FigureSer
 
 /** A period with no data. It is shaded and named, no line crosses it, and its counts are unknown. */
 export interface Gap extends DateRange {
+  /** Its whole name. Unless given, "No data" after its `subject`. */
   label?: string;
+  subject?: string;
+  /** Some data exist, so lines go on through it. */
+  partial?: boolean;
   /** The labels of the series that lack data. All of them, unless given. */
   series?: readonly string[];
 }

@@ -5,7 +5,7 @@ import { max, min, sum } from 'd3-array';
 import { useChartText } from '@/i18n/charts';
 import { DASH, type Format } from '@/i18n/format';
 import { isRead, type Bucket, type Reading } from './buckets';
-import { knownIn, type ChartModel, type Track } from './model';
+import { knownIn, type ChartModel, type GapSpan, type Track } from './model';
 import { intersect, overlaps, toDateRange, type Span } from './time';
 import type { TimeTick } from './timeTicks';
 import type { Unit } from './types';
@@ -53,6 +53,11 @@ export function spanText(span: Span, format: Format): string {
   const { from, to } = toDateRange(span);
   const write = from.endsWith('-01') && fromDayNumber(span.end).endsWith('-01') ? format.month : format.date;
   return write(from) === write(to) ? write(from) : `${write(from)} – ${write(to)}`;
+}
+
+export function gapText({ label, subject, partial }: GapSpan): string {
+  const lack = t(partial ? 'partlyNoData' : 'noData');
+  return label ?? (subject ? t('gapOf', { subject, lack }) : lack);
 }
 
 export function bucketText(bucket: Bucket, format: Format): string {

@@ -1,3 +1,7 @@
-import type { Route } from '../route';
+import { getTrend } from '@apt/contract/api/trends';
+import { propertyTrend } from '../../../usecase/trends/propertyTrend';
+import { route } from '../route';
 
-export const trendRoutes: Route[] = [];
+export const trendRoutes = [
+  route(getTrend, ({ services, params, query }) => propertyTrend(services, params.id, query)),
+];

@@ -1,0 +1,87 @@
+import type { RegionStat, SubRegionStat } from '@apt/contract/api/statistics';
+import { fromMonthNumber } from '@apt/contract/dates';
+import { changePct, leaseRatio, roundToTenth } from '@apt/contract/ratios';
+import type { DealKind } from '@apt/contract/vocabulary';
+import { extent, range, sum } from 'd3-array';
+import type { IndexByMonth } from './priceIndex';
+import { lengthOf, stateIn, type Sum, type Tally } from './tally';
+
+/** All that is known of one region, property type and kind. */
+export interface RegionRecord {
+  kind: DealKind;
+  tally: Tally;
+  index: IndexByMonth;
+  listings: Map<number, number>;
+}
+
+const RECENT_MONTHS = 12;
+const SPARKLINE_POINTS = 30;
+
+/** From the first month of which anything is known to the last, within the bounds. */
+export function monthsOf({ kind, tally, listings }: RegionRecord, from = -Infinity, to = Infinity): number[] {
+  const covered = range(tally.first, tally.first + lengthOf(tally)).filter((month) =>
+    [kind, 'lease' as const].some((either) => stateIn(tally, either, month) !== 'missing'),
+  );
+  const [first, last] = extent([...covered, ...listings.keys()]);
+  return first === undefined ? [] : range(Math.max(first, from), Math.min(last, to) + 1);
+}
+
+function figuresOver({ kind, tally }: RegionRecord, months: number[]) {
+  const withData = (...kinds: DealKind[]) =>
+    months.filter((month) => kinds.every((each) => stateIn(tally, each, month) !== 'missing'));
+  const total = (name: Sum, over: number[]) => sum(over, (month) => tally.sums[name][month - tally.first]);
+  const meanPrice = (of: DealKind) => {
+    const count = total(`${of}.priced`, withData(of));
+    return count > 0 ? Math.round(total(`${of}.price`, withData(of)) / count) : null;
+  };
+  const own = withData(kind);
+  const paired = withData('sale', 'lease');
+  const areaM2 = total(`${kind}.area`, own) / 100;
+  return {
+    avgPrice: meanPrice(kind),
+    pricePerM2: areaM2 > 0 ? roundToTenth(total(`${kind}.price`, own) / areaM2) : null,
+    leasePrice: meanPrice('lease'),
+    leaseRatio: leaseRatio(total('paired.lease', paired), total('paired.sale', paired)),
+    dealVolume: own.length > 0 ? total(`${kind}.volume`, own) : null,
+  };
+}
+
+const indexIn = ({ kind, tally, index }: RegionRecord, month: number | undefined): number | null =>
+  month === undefined || stateIn(tally, kind, month) === 'missing' ? null : (index.get(month) ?? null);
+
+export function monthFigures(record: RegionRecord, month: number): Omit<RegionStat, 'regionCode'> {
+  const state = stateIn(record.tally, record.kind, month);
+  const priceIndex = indexIn(record, month);
+  return {
+    month: fromMonthNumber(month),
+    state,
+    ...figuresOver(record, [month]),
+    priceIndex,
+    changePct: state === 'provisional' ? null : changePct(indexIn(record, month - 1), priceIndex),
+    leaseState: stateIn(record.tally, 'lease', month),
+    listingVolume: record.listings.get(month) ?? null,
+  };
+}
+
+export function periodFigures(
+  record: RegionRecord,
+  months: number[],
+): Omit<SubRegionStat, 'code' | 'name' | 'nameEn'> {
+  const { avgPrice, pricePerM2, leaseRatio } = figuresOver(record, months.slice(-RECENT_MONTHS));
+  const final = months.filter(
+    (month) => indexIn(record, month) !== null && stateIn(record.tally, record.kind, month) !== 'provisional',
+  );
+  const step = Math.ceil(months.length / SPARKLINE_POINTS);
+  const listed = months.findLast((month) => record.listings.has(month));
+  return {
+    avgPrice,
+    pricePerM2,
+    leaseRatio,
+    changePct: final.length > 1 ? changePct(indexIn(record, final[0]), indexIn(record, final.at(-1))) : null,
+    dealVolume: figuresOver(record, months).dealVolume,
+    listingVolume: listed === undefined ? null : record.listings.get(listed)!,
+    trend: months
+      .filter((month) => (months.at(-1)! - month) % step === 0)
+      .map((month) => indexIn(record, month)),
+  };
+}

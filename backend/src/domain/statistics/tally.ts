@@ -1,0 +1,46 @@
+import type { MonthState } from '@apt/contract/api/trends';
+import { DEAL_KINDS, type DealKind } from '@apt/contract/vocabulary';
+
+/** `priced` counts the deals that set a price level; `price` and `area` are their sums, the area in 0.01 m². */
+const KIND_SUMS = ['volume', 'priced', 'price', 'area'] as const;
+type KindSum = `${DealKind}.${(typeof KIND_SUMS)[number]}`;
+
+/** The paired sums hold the mean prices of each size that was both let and sold. */
+export type Sum = KindSum | 'paired.sale' | 'paired.lease';
+
+const SUMS: Sum[] = [
+  ...DEAL_KINDS.flatMap((kind) => KIND_SUMS.map((sum): Sum => `${kind}.${sum}`)),
+  'paired.sale',
+  'paired.lease',
+];
+
+/**
+ * A region's deals of one property type, summed by month from `first` on. Every sum is of whole numbers, so a
+ * province is exactly its districts added up, in any order.
+ */
+export interface Tally {
+  first: number;
+  sums: Record<Sum, number[]>;
+  states: Record<DealKind, MonthState[]>;
+}
+
+export const byKind = <Value>(valueOf: (kind: DealKind) => Value) =>
+  Object.fromEntries(DEAL_KINDS.map((kind) => [kind, valueOf(kind)])) as Record<DealKind, Value>;
+
+export const lengthOf = ({ states }: Pick<Tally, 'states'>): number => states.sale.length;
+
+export const stateIn = ({ first, states }: Tally, kind: DealKind, month: number): MonthState =>
+  states[kind][month - first] ?? 'missing';
+
+export const zeroSums = (length: number) =>
+  Object.fromEntries(SUMS.map((sum) => [sum, new Array<number>(length).fill(0)])) as Tally['sums'];
+
+export function addSums(total: Tally['sums'], part: Tally['sums'], offset = 0): void {
+  for (const sum of SUMS) part[sum].forEach((value, index) => (total[sum][index + offset]! += value));
+}
+
+/** A dong with no deals had none in the months that its district covers. */
+export function untraded(district: Tally | undefined): Tally {
+  const { first, states } = district ?? { first: 0, states: byKind(() => []) };
+  return { first, states, sums: zeroSums(lengthOf({ states })) };
+}
