@@ -439,7 +439,6 @@ CREATE TABLE "region_tallies" (
 	"type" text NOT NULL,
 	"deal_count" integer NOT NULL,
 	"tally" json NOT NULL,
-	"marked_from" json,
 	CONSTRAINT "region_tallies_region_code_type_pk" PRIMARY KEY("region_code","type")
 );
 --> statement-breakpoint

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
-import { isoMonth, regionCode } from '../fields';
+import { isoMonth, queryInteger, regionCode } from '../fields';
 import { offsetPaging, pageLimit, pageOf } from '../paging';
 import { dealKind, propertyType } from '../vocabulary';
 import { regionName } from './regions';
@@ -22,7 +22,7 @@ const regionStat = z.object({
   leasePrice: z.number().int().nullable(),
   /** Of the sizes that were both let and sold. */
   leaseRatio: z.number().nullable(),
-  leaseState: monthState,
+
   /** Homes listed at the month's end. Null where no partner reports. */
   listingVolume: z.number().int().nullable(),
   dealVolume: z.number().int().nullable(),
@@ -34,6 +34,8 @@ const statsQuery = z
     regionCode,
     from: isoMonth.optional(),
     to: isoMonth.optional(),
+    /** Keeps only this many of the latest months. */
+    last: queryInteger.min(1).optional(),
     type: propertyType.default('apartment'),
     kind: dealKind.default('sale'),
     ...offsetPaging,
@@ -42,22 +44,28 @@ const statsQuery = z
   .refine(({ from, to }) => !from || !to || from <= to, { path: ['from'], message: 'must not be after to' });
 export type StatsQuery = z.infer<typeof statsQuery>;
 
+const regionStats = pageOf(regionStat).extend({
+  /** For a province: how many of its districts the figures are made of. */
+  districts: z.object({ covered: z.number().int(), total: z.number().int() }).nullable(),
+  /** From this month on, direct sales or renewed leases are marked, and so stay out of prices. */
+  markedFrom: isoMonth.nullable(),
+});
+export type RegionStats = z.infer<typeof regionStats>;
+
 export const listStats = endpoint({
   method: 'get',
   path: '/stats',
   summary: 'The monthly figures of a province, district or dong, oldest first',
   access: 'public',
   query: statsQuery,
-  response: pageOf(regionStat).extend({
-    /** For a province: how many of its districts the figures are made of. */
-    districts: z.object({ covered: z.number().int(), total: z.number().int() }).nullable(),
-  }),
+  response: regionStats,
 });
 
 const subRegionStat = regionName.extend({
   /** Over the last twelve months of the period. */
   avgPrice: z.number().int().nullable(),
   pricePerM2: z.number().nullable(),
+  leasePrice: z.number().int().nullable(),
   leaseRatio: z.number().nullable(),
   /** Of the index, over the period. */
   changePct: z.number().nullable(),

@@ -12,15 +12,12 @@ interface Traded {
 export interface DistrictTally {
   district: Tally;
   dongs: Map<string, Tally>;
-  markedFrom: Record<DealKind, number | null>;
 }
 
 /** A month's leases are set against the same size's sales of that month or, failing that, this many before. */
 const PAIRING_MONTHS = 2;
 /** Above every month number, so that a size and a month make one key. */
 const SIZE_STEP = 2 ** 15;
-/** Once a source has the mark, far more deals than this carry it, though never all. */
-const MARKED_SHARE = 0.2;
 
 function meansBySizeAndMonth(deals: LiveDeal[]): Map<number, { total: number; count: number }> {
   const cells = new Map<number, { total: number; count: number }>();
@@ -51,12 +48,13 @@ function addPairs(sums: Tally['sums'], first: number, deals: DealsByKind): void 
 function sumUp(traded: Traded[], first: number, length: number): Tally['sums'] {
   const sums = zeroSums(length);
   for (const kind of DEAL_KINDS) {
-    const [volume, priced] = [sums[`${kind}.volume`], sums[`${kind}.priced`]];
-    const [price, area] = [sums[`${kind}.price`], sums[`${kind}.area`]];
+    const [volume, marked] = [sums[`${kind}.volume`], sums[`${kind}.marked`]];
+    const [priced, price, area] = [sums[`${kind}.priced`], sums[`${kind}.price`], sums[`${kind}.area`]];
     for (const { deals } of traded) {
       for (const deal of deals[kind]) {
         const at = deal.month - first;
         volume[at]!++;
+        if (deal.offMarket !== null) marked[at]!++;
         if (!setsPriceLevel(deal)) continue;
         priced[at]!++;
         price[at]! += deal.price;
@@ -68,34 +66,15 @@ function sumUp(traded: Traded[], first: number, length: number): Tally['sums'] {
   return sums;
 }
 
-/** The month that best parts unmarked deals from marked ones. Null if marks were always there, or never. */
-function markingMonth(lists: LiveDeal[][], first: number, length: number): number | null {
-  const excess = new Array<number>(length).fill(0);
-  let earliest = length;
-  for (const deals of lists) {
-    for (const { month, offMarket } of deals) {
-      excess[month - first]! += (offMarket === null ? 0 : 1) - MARKED_SHARE;
-      earliest = Math.min(earliest, month - first);
-    }
-  }
-  let best = { at: earliest, score: 0 };
-  for (let at = length - 1, score = 0; at >= earliest; at--) {
-    score += excess[at]!;
-    if (score > best.score) best = { at, score };
-  }
-  return best.at > earliest ? first + best.at : null;
-}
-
 /** Null for a district with neither deals nor coverage. */
 export function tallyDistrict(
   traded: Traded[],
   covered: Record<DealKind, CoveredMonths>,
 ): DistrictTally | null {
-  const lists = byKind((kind) => traded.map(({ deals }) => deals[kind]));
   const [first, last] = extent(
     DEAL_KINDS.flatMap((kind) => [
       ...covered[kind].keys(),
-      ...lists[kind].flatMap((deals) => (deals.length > 0 ? [deals[0]!.month, deals.at(-1)!.month] : [])),
+      ...traded.flatMap(({ deals }) => [deals[kind][0]?.month ?? NaN, deals[kind].at(-1)?.month ?? NaN]),
     ]),
   );
   if (first === undefined) return null;
@@ -114,6 +93,5 @@ export function tallyDistrict(
   return {
     district: { first, sums, states },
     dongs: new Map([...dongSums].map(([code, own]) => [code, { first, sums: own, states }])),
-    markedFrom: byKind((kind) => markingMonth(lists[kind], first, length)),
   };
 }

@@ -58,7 +58,7 @@ export function monthFigures(record: RegionRecord, month: number): Omit<RegionSt
     ...figuresOver(record, [month]),
     priceIndex,
     changePct: state === 'provisional' ? null : changePct(indexIn(record, month - 1), priceIndex),
-    leaseState: stateIn(record.tally, 'lease', month),
+
     listingVolume: record.listings.get(month) ?? null,
   };
 }
@@ -67,21 +67,20 @@ export function periodFigures(
   record: RegionRecord,
   months: number[],
 ): Omit<SubRegionStat, 'code' | 'name' | 'nameEn'> {
-  const { avgPrice, pricePerM2, leaseRatio } = figuresOver(record, months.slice(-RECENT_MONTHS));
   const final = months.filter(
     (month) => indexIn(record, month) !== null && stateIn(record.tally, record.kind, month) !== 'provisional',
   );
   const step = Math.ceil(months.length / SPARKLINE_POINTS);
   const listed = months.findLast((month) => record.listings.has(month));
   return {
-    avgPrice,
-    pricePerM2,
-    leaseRatio,
+    ...figuresOver(record, months.slice(-RECENT_MONTHS)),
     changePct: final.length > 1 ? changePct(indexIn(record, final[0]), indexIn(record, final.at(-1))) : null,
     dealVolume: figuresOver(record, months).dealVolume,
     listingVolume: listed === undefined ? null : record.listings.get(listed)!,
     trend: months
-      .filter((month) => (months.at(-1)! - month) % step === 0)
+      .filter(
+        (month) => month <= final.at(-1)! && (month === final[0] || (final.at(-1)! - month) % step === 0),
+      )
       .map((month) => indexIn(record, month)),
   };
 }

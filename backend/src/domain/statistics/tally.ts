@@ -1,8 +1,11 @@
 import type { MonthState } from '@apt/contract/api/trends';
 import { DEAL_KINDS, type DealKind } from '@apt/contract/vocabulary';
 
-/** `priced` counts the deals that set a price level; `price` and `area` are their sums, the area in 0.01 m². */
-const KIND_SUMS = ['volume', 'priced', 'price', 'area'] as const;
+/**
+ * `marked` counts the deals that say whether they were off the market, and `priced` those that set a price level.
+ * `price` and `area` are the sums of the latter, the area in 0.01 m².
+ */
+const KIND_SUMS = ['volume', 'marked', 'priced', 'price', 'area'] as const;
 type KindSum = `${DealKind}.${(typeof KIND_SUMS)[number]}`;
 
 /** The paired sums hold the mean prices of each size that was both let and sold. */
@@ -43,4 +46,19 @@ export function addSums(total: Tally['sums'], part: Tally['sums'], offset = 0): 
 export function untraded(district: Tally | undefined): Tally {
   const { first, states } = district ?? { first: 0, states: byKind(() => []) };
   return { first, states, sums: zeroSums(lengthOf({ states })) };
+}
+
+/** Once a source has the mark, far more deals than this carry it, though never all. */
+const MARKED_SHARE = 0.2;
+
+/** The month that best parts unmarked deals from marked ones. Null if marks were always there, or never. */
+export function markingMonth({ first, sums }: Tally, kind: DealKind): number | null {
+  const [volume, marked] = [sums[`${kind}.volume`], sums[`${kind}.marked`]];
+  const earliest = volume.findIndex((count) => count > 0);
+  let best = { at: earliest, score: 0 };
+  for (let at = volume.length - 1, score = 0; at >= 0; at--) {
+    score += marked[at]! - MARKED_SHARE * volume[at]!;
+    if (score > best.score) best = { at, score };
+  }
+  return best.at > earliest ? first + best.at : null;
 }

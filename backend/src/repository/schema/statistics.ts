@@ -1,4 +1,4 @@
-import type { DealKind, PropertyType } from '@apt/contract/vocabulary';
+import type { PropertyType } from '@apt/contract/vocabulary';
 import { integer, json, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import type { Tally } from '../../domain/statistics/tally';
 
@@ -10,8 +10,6 @@ export const regionTallies = pgTable(
     type: text().$type<PropertyType>().notNull(),
     dealCount: integer().notNull(),
     tally: json().$type<Tally>().notNull(),
-    /** For a district: the month number from which its deals say whether they were direct or renewals. */
-    markedFrom: json().$type<Record<DealKind, number | null>>(),
   },
   (table) => [primaryKey({ columns: [table.regionCode, table.type] })],
 );

@@ -1,4 +1,4 @@
-import type { DealKind, PropertyType } from '@apt/contract/vocabulary';
+import type { PropertyType } from '@apt/contract/vocabulary';
 import { and, eq, gt, inArray, like, sql } from 'drizzle-orm';
 import type { Tally } from '../../domain/statistics/tally';
 import type { Db } from '../../infrastructure/database/database';
@@ -38,19 +38,6 @@ export function replaceTallies(db: Db, code: string, type: PropertyType, rows: T
       .where(and(like(regionCode, code.length === 2 ? code : `${code}%`), eq(typeColumn, type)));
     await insertAll(tx, regionTallies, rows);
   });
-}
-
-export async function readMarkedFrom(
-  db: Db,
-  districtCode: string,
-  type: PropertyType,
-  kind: DealKind,
-): Promise<number | null> {
-  const [row] = await db
-    .select({ markedFrom: regionTallies.markedFrom })
-    .from(regionTallies)
-    .where(and(eq(regionCode, districtCode), eq(typeColumn, type)));
-  return row?.markedFrom?.[kind] ?? null;
 }
 
 export const readTradedRegions = (db: Db): Promise<{ regionCode: string; type: PropertyType }[]> =>

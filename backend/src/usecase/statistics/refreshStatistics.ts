@@ -29,7 +29,7 @@ async function refreshDistrict(db: Db, code: string, type: PropertyType): Promis
     await readCoveredMonths(db, code, type),
   );
   const rows = tallied && [
-    { ...toRow(code, type, tallied.district), markedFrom: tallied.markedFrom },
+    toRow(code, type, tallied.district),
     ...[...tallied.dongs].map(([dongCode, tally]) => toRow(dongCode, type, tally)),
   ];
   await replaceTallies(db, code, type, rows ?? []);

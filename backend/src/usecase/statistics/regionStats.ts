@@ -1,11 +1,10 @@
-import type { listStats, StatsQuery, SubRegionStat } from '@apt/contract/api/statistics';
-import { toMonthNumber } from '@apt/contract/dates';
-import type { ResponseOf } from '@apt/contract/endpoint';
+import type { RegionStats, StatsQuery, SubRegionStat } from '@apt/contract/api/statistics';
+import { fromMonthNumber, toMonthNumber } from '@apt/contract/dates';
 import { slicePage, type Page } from '@apt/contract/paging';
 import type { DataTopic, DealKind, PropertyType } from '@apt/contract/vocabulary';
 import { districtCodeOf } from '../../domain/regions/region';
 import { monthFigures, monthsOf, periodFigures, type RegionRecord } from '../../domain/statistics/figures';
-import { untraded } from '../../domain/statistics/tally';
+import { markingMonth, untraded } from '../../domain/statistics/tally';
 import { readIndices, readListingCounts } from '../../repository/statistics/sources';
 import { readTallies } from '../../repository/statistics/tallies';
 import { cachedUntilChanged } from '../figures/cached';
@@ -40,23 +39,25 @@ const loadMonths = cachedUntilChanged(
   TOPICS,
   async (services, regionCode: string, type: PropertyType, kind: DealKind) => {
     const [record] = await readRecords(services, [regionCode], type, kind);
-    return monthsOf(record!).map((month) => ({ regionCode, ...monthFigures(record!, month) }));
+    const marked = markingMonth(record!.tally, kind);
+    return {
+      months: monthsOf(record!).map((month) => ({ regionCode, ...monthFigures(record!, month) })),
+      markedFrom: marked === null ? null : fromMonthNumber(marked),
+    };
   },
 );
 
-export async function regionStats(
-  services: Services,
-  query: StatsQuery,
-): Promise<ResponseOf<typeof listStats>> {
-  const { type, kind, from, to } = query;
+export async function regionStats(services: Services, query: StatsQuery): Promise<RegionStats> {
+  const { type, kind, from, to, last = Infinity } = query;
   const { code, level } = await describeRegion(services, query.regionCode);
-  const months = await loadMonths(services, code, type, kind);
+  const { months, markedFrom } = await loadMonths(services, code, type, kind);
   const districts = level === 'province' ? await regionsWithin(services, code) : null;
   return {
     ...slicePage(
-      months.filter(({ month }) => month >= (from ?? month) && month <= (to ?? month)),
+      months.filter(({ month }) => month >= (from ?? month) && month <= (to ?? month)).slice(-last),
       query,
     ),
+    markedFrom,
     districts: districts && {
       covered: districts.filter(({ types }) => types.includes(type)).length,
       total: districts.length,
@@ -65,7 +66,7 @@ export async function regionStats(
 }
 
 export async function subRegionStats(services: Services, query: StatsQuery): Promise<Page<SubRegionStat>> {
-  const { type, kind } = query;
+  const { type, kind, last = Infinity } = query;
   const [from, to] = [query.from, query.to].map((month) => (month ? toMonthNumber(month) : undefined));
   const regions = (await regionsWithin(services, query.regionCode)).filter(({ types }) =>
     types.includes(type),
@@ -78,7 +79,7 @@ export async function subRegionStats(services: Services, query: StatsQuery): Pro
   );
   const rows = regions.map(({ code, name, nameEn }, index) => {
     const record = records[index]!;
-    return { code, name, nameEn, ...periodFigures(record, monthsOf(record, from, to)) };
+    return { code, name, nameEn, ...periodFigures(record, monthsOf(record, from, to).slice(-last)) };
   });
   return slicePage(rows, query);
 }

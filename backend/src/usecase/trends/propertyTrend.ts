@@ -2,11 +2,11 @@ import type { FloorBand, Trend } from '@apt/contract/api/trends';
 import { isPricedByArea } from '@apt/contract/sizes';
 import type { DealKind, PropertyType } from '@apt/contract/vocabulary';
 import { found } from '../../domain/refusal';
-import { byKind } from '../../domain/statistics/tally';
+import { byKind, markingMonth } from '../../domain/statistics/tally';
 import { buildTrend } from '../../domain/trends/trend';
 import { readLiveDeals } from '../../repository/market/liveDeals';
 import { readCoveredMonths, readIndices } from '../../repository/statistics/sources';
-import { readMarkedFrom } from '../../repository/statistics/tallies';
+import { readTallies } from '../../repository/statistics/tallies';
 import { readAnnouncedYears, readCancelledDeals, readTrendProperty } from '../../repository/trends/sources';
 import { cachedUntilChanged } from '../figures/cached';
 import type { Services } from '../services';
@@ -31,11 +31,13 @@ const loadProperty = cachedUntilChanged(
 const loadDistrict = cachedUntilChanged(
   ['complexes', 'deals'],
   async ({ db }, code: string, type: PropertyType, kind: DealKind) => {
-    const [covered, indices, markedFrom] = await Promise.all([
+    const [covered, indices, tallies] = await Promise.all([
       readCoveredMonths(db, code, type),
       readIndices(db, [code], type, kind),
-      readMarkedFrom(db, code, type, kind),
+      readTallies(db, [code], type),
     ]);
+    const tally = tallies.get(code);
+    const markedFrom = tally ? markingMonth(tally, kind) : null;
     return { covered: covered[kind], districtIndex: indices.get(code) ?? new Map(), markedFrom };
   },
 );

@@ -51,6 +51,11 @@ export function ChartTable({ title, model, view, initialGrain, onClosed }: Chart
         value={grain}
         onChange={setGrain}
       />
+      {grain !== model.finest && model.tracks.some(({ series }) => series.type === 'line') && (
+        <Text variant="caption" color="secondary">
+          {t('closingValues')}
+        </Text>
+      )}
       <ScrollView horizontal tabIndex={0} contentContainerClassName="grow">
         <View role="table" aria-label={title} className="grow">
           <View role="row" className="flex-row items-end pb-2">

@@ -1,12 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui';
-import { useChartText } from '@/i18n/charts';
 import { DASH, useFormat } from '@/i18n/format';
 import type { Bucket } from './buckets';
 import { SeriesKey } from './Legend';
 import type { ChartModel } from './model';
-import { bucketText, readColumns, readingText } from './wording';
+import { bucketNotes, bucketText, readColumns, readingText } from './wording';
 
 const CELL_WIDTH = 84;
 
@@ -18,18 +17,15 @@ const styles = StyleSheet.create({
 
 /** Stands above the plot, where no finger hides it. Its cells keep their places as the values change. */
 export const Readout = memo(function Readout({ model, bucket }: { model: ChartModel; bucket?: Bucket }) {
-  const t = useChartText();
   const format = useFormat();
   const { fontScale } = useWindowDimensions();
   return (
     <View testID="chart-readout">
       <Text variant="caption" weight="strong">
         {bucket ? bucketText(bucket, format) : DASH}
-        {bucket?.status && (
-          <Text variant="caption" color="secondary">
-            {` · ${t(bucket.status)}`}
-          </Text>
-        )}
+        <Text variant="caption" color="secondary">
+          {bucket && ['', ...bucketNotes(bucket, format)].join(' · ')}
+        </Text>
       </Text>
       <View style={styles.cells}>
         {readColumns(model).map(({ track, column }) => {

@@ -4,3 +4,4 @@ export { SaveCsvButton } from './SaveCsvButton';
 export { Sparkline } from './Sparkline';
 export { TimeChart } from './TimeChart';
 export type { ChartData, ChartMark, ChartView, DateRange, Gap, Point, Series, Unit } from './types';
+export { csvHeading } from './wording';

@@ -3,8 +3,8 @@ import type { ColorRole } from '@/theme/colors';
 /** A day as `YYYY-MM-DD` or as a day number, or a whole month as `YYYY-MM`. */
 export type ChartDate = string | number;
 
-/** Money is in 10,000 won. */
-export type Unit = 'money' | 'count' | 'percent' | 'index';
+/** Money is in 10,000 won. A change is a percentage with its direction. */
+export type Unit = 'money' | 'count' | 'percent' | 'change' | 'index';
 
 export type Grain = 'day' | 'week' | 'month' | 'quarter' | 'year';
 

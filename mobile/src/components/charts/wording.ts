@@ -15,6 +15,7 @@ const t = useChartText.now;
 export function valueText(value: number, unit: Unit, format: Format, short = false): string {
   if (unit === 'money') return format.money(value, short ? 'short' : 'exact');
   if (unit === 'percent') return format.percent(roundToTenth(value));
+  if (unit === 'change') return format.change(value);
   return unit === 'count' ? format.count(roundToTenth(value)) : value.toFixed(1);
 }
 
@@ -23,7 +24,9 @@ export function tickTexts(ticks: number[], unit: Unit, format: Format): string[]
   const short = ticks.every((tick) => tick % 1000 === 0);
   return ticks.map((tick) => {
     if (unit === 'money') return valueText(tick, unit, format, short);
-    return unit === 'percent' ? `${tick}%`.replace('-', '−') : format.count(Math.abs(tick));
+    return unit === 'percent' || unit === 'change'
+      ? `${tick}%`.replace('-', '−')
+      : format.count(Math.abs(tick));
   });
 }
 
@@ -70,6 +73,14 @@ export function bucketText(bucket: Bucket, format: Format): string {
   });
 }
 
+/** What a reader must know of a bucket: that a line's value is of its last month, and what is missing. */
+export function bucketNotes({ grain, readings, status }: Bucket, format: Format): string[] {
+  const time = readings.find((reading) => reading?.time !== undefined)?.time;
+  const isLong = time !== undefined && (grain === 'quarter' || grain === 'year');
+  const valuesOf = isLong ? [t('valuesOf', { month: timeTickText({ time, names: 'month' }, format) })] : [];
+  return status ? [...valuesOf, t(status)] : valuesOf;
+}
+
 /** The tracks that have a place in the readout and the table, each with its index among the readings. */
 export const readColumns = (model: ChartModel): { track: Track; column: number }[] =>
   model.tracks.map((track, column) => ({ track, column })).filter(({ track }) => isRead(track, model));
@@ -78,7 +89,7 @@ export function spokenBucket(model: ChartModel, bucket: Bucket, format: Format):
   const readings = readColumns(model).map(
     ({ track, column }) => `${track.series.label} ${readingText(track, bucket.readings[column], format)}`,
   );
-  return [bucketText(bucket, format), ...readings, ...(bucket.status ? [t(bucket.status)] : [])].join(', ');
+  return [bucketText(bucket, format), ...readings, ...bucketNotes(bucket, format)].join(', ');
 }
 
 export function spokenSummary(title: string, model: ChartModel, view: Span, format: Format): string {
@@ -97,11 +108,13 @@ export function spokenSummary(title: string, model: ChartModel, view: Span, form
   return [period, ...series, ...gaps].join(' ');
 }
 
+export const csvHeading = (label: string, unit: Unit): string =>
+  label + { money: ` (${t('moneyUnit')})`, percent: ' (%)', change: ' (%)', count: '', index: '' }[unit];
+
 export function bucketsAsCsv(model: ChartModel, buckets: Bucket[]): string {
   const columns = readColumns(model);
-  const units = { money: ` (${t('moneyUnit')})`, percent: ' (%)', count: '', index: '' };
   const headings = columns.flatMap(({ track }) =>
-    (isRange(track) ? [' ↓', ' ↑'] : ['']).map((edge) => track.series.label + edge + units[track.unit]),
+    (isRange(track) ? [' ↓', ' ↑'] : ['']).map((edge) => csvHeading(track.series.label + edge, track.unit)),
   );
   const rows = buckets.map((bucket) => {
     const { from, to } = toDateRange(bucket);

@@ -1,18 +1,20 @@
 import { addMonths } from '@apt/contract/dates';
 import { changePct } from '@apt/contract/ratios';
-import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { Sparkline } from '@/components/charts';
 import { Change, Text } from '@/components/ui';
 import { useFormat } from '@/i18n/format';
 import { useRegionText } from '@/i18n/regions';
-import { statsQuery } from '@/lib/api/statistics';
+import { useStats } from '@/lib/api/statistics';
+
+/** A year, and the months after it that are still being reported. */
+const MONTHS_READ = 18;
 
 /** A region's apartment sale prices over its latest fully reported year. Nothing, where there are none. */
 export function RegionSparkline({ regionCode }: { regionCode: string }) {
   const t = useRegionText();
   const format = useFormat();
-  const months = useQuery(statsQuery({ regionCode })).data?.items ?? [];
+  const months = useStats({ regionCode, last: MONTHS_READ }).data?.items ?? [];
   const last = months.findLast(({ priceIndex, state }) => priceIndex !== null && state !== 'provisional');
   const first = last && months.find(({ month }) => month === addMonths(last.month, -12));
   if (!last || !first?.priceIndex) return null;

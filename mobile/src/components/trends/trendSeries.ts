@@ -1,10 +1,18 @@
 import type { DealColumns, Trend } from '@apt/contract/api/trends';
 import { addDays } from '@apt/contract/dates';
 import { leaseRatio } from '@apt/contract/ratios';
+import type { DealKind } from '@apt/contract/vocabulary';
 import { cumsum, max } from 'd3-array';
-import { gapsIn, provisionalFrom, type ChartData, type Point, type Series } from '@/components/charts';
+import {
+  gapsIn,
+  provisionalFrom,
+  type ChartData,
+  type ChartMark,
+  type Point,
+  type Series,
+} from '@/components/charts';
 import type { useCommonText } from '@/i18n/common';
-import type { useTrendText } from '@/i18n/trends';
+import { useTrendText } from '@/i18n/trends';
 
 export interface TrendWords {
   t: ReturnType<typeof useTrendText>;
@@ -134,6 +142,11 @@ function referenceSeries(
   return [...(shown.district ? [district] : []), ...(shown.announced ? [announcedLine] : [])];
 }
 
+export const markingNote = (kind: DealKind, month: string): ChartMark => ({
+  date: month,
+  label: useTrendText.now(kind === 'sale' ? 'directFrom' : 'renewalFrom'),
+});
+
 /** `other` is the lease trend beside a sale trend, or the reverse. */
 export function trendChart(
   main: Trend,
@@ -155,9 +168,7 @@ export function trendChart(
     gaps: parts.flatMap(({ trend, series }) =>
       gapsIn(trend.months, { subject: words.common(trend.kind), series: series.map(({ label }) => label) }),
     ),
-    notes: trends.flatMap(({ kind, marking }) =>
-      marking ? { date: marking.month, label: words.t(kind === 'sale' ? 'directFrom' : 'renewalFrom') } : [],
-    ),
+    notes: trends.flatMap(({ kind, marking }) => (marking ? markingNote(kind, marking.month) : [])),
     provisionalFrom: provisionalFrom(main.months),
     through: max(trends, ({ months }) => months.at(-1)?.month),
     finest: 'week',

@@ -1,6 +1,12 @@
 import type { Endpoint, RequestOf, ResponseOf } from '@apt/contract/endpoint';
 import type { Page } from '@apt/contract/paging';
-import { infiniteQueryOptions, queryOptions, type InfiniteData } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  queryOptions,
+  type InfiniteData,
+} from '@tanstack/react-query';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { callApi } from './client';
 
 /** Spread into a query's options to keep its answer on the device, for reading offline. */
@@ -26,3 +32,11 @@ export const pagedQuery = <E extends Endpoint>(endpoint: E, request: RequestOf<E
 
 export const itemsOf = <Item>(data: InfiniteData<{ items: Item[] }> | undefined): Item[] =>
   data?.pages.flatMap((page) => page.items) ?? [];
+
+/** Keeps the last answer while the next loads. Not offline, where it would stand under the wrong heading for good. */
+export const useKeepLast = (wanted = true) => ({
+  placeholderData: useIsOnline() && wanted ? keepPreviousData : undefined,
+});
+
+/** For `useQueries`, whose result then changes only when some data do. */
+export const dataOfEach = <Data>(results: { data: Data }[]): Data[] => results.map(({ data }) => data);

@@ -1,7 +1,7 @@
 import { getRegion, listRegions } from '@apt/contract/api/regions';
 import type { RequestOf } from '@apt/contract/endpoint';
-import { useQuery } from '@tanstack/react-query';
-import { endpointQuery, KEEP_OFFLINE } from './queries';
+import { useQueries, useQuery } from '@tanstack/react-query';
+import { dataOfEach, endpointQuery, KEEP_OFFLINE } from './queries';
 
 /** The provinces, unless the query names a `parent` or a search `q`. */
 export const useRegions = (query: RequestOf<typeof listRegions>['query'] = {}, enabled = true) =>
@@ -11,9 +11,13 @@ export const useRegions = (query: RequestOf<typeof listRegions>['query'] = {}, e
     enabled,
   });
 
+const regionQuery = (code: string) => ({
+  ...endpointQuery(getRegion, { params: { code } }),
+  ...KEEP_OFFLINE,
+});
+
 export const useRegion = (code: string | null | undefined) =>
-  useQuery({
-    ...endpointQuery(getRegion, { params: { code: code ?? '' } }),
-    ...KEEP_OFFLINE,
-    enabled: Boolean(code),
-  });
+  useQuery({ ...regionQuery(code ?? ''), enabled: Boolean(code) });
+
+export const useEachRegion = (codes: string[]) =>
+  useQueries({ queries: codes.map(regionQuery), combine: dataOfEach });

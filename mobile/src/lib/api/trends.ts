@@ -1,19 +1,15 @@
 import { getTrend } from '@apt/contract/api/trends';
 import type { RequestOf } from '@apt/contract/endpoint';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { endpointQuery, KEEP_OFFLINE } from './queries';
+import { useQuery } from '@tanstack/react-query';
+import { endpointQuery, KEEP_OFFLINE, useKeepLast } from './queries';
 
-export type TrendSelection = RequestOf<typeof getTrend>['query'];
+type TrendSelection = RequestOf<typeof getTrend>['query'];
 
-/** Idle without an id. With `keepLast`, the last trend stays while the next loads, so a chart keeps its zoom. */
-export function useTrend(id: string | undefined, query: TrendSelection, { keepLast = false } = {}) {
-  // Offline the next one never comes, and the last would stand under the wrong heading.
-  const isOnline = useIsOnline();
-  return useQuery({
+/** Idle without an id. With `keepLast`, a chart keeps its zoom while the next trend loads. */
+export const useTrend = (id: string | undefined, query: TrendSelection, { keepLast = false } = {}) =>
+  useQuery({
     ...endpointQuery(getTrend, { params: { id: id ?? '' }, query }),
     ...KEEP_OFFLINE,
+    ...useKeepLast(keepLast),
     enabled: Boolean(id),
-    placeholderData: keepLast && isOnline ? keepPreviousData : undefined,
   });
-}
