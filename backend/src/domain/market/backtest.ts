@@ -1,6 +1,6 @@
 import { group, mean, median } from 'd3-array';
 import type { PropertyType } from '@apt/contract/vocabulary';
-import { curveThrough, valueAt, type IndexPoint } from './curve';
+import { changeTo, curveThrough, valueAt, type IndexPoint } from './curve';
 import { setsPriceLevel } from './deals';
 import { fitDistrictMarket, type PropertyHistory, type Steps } from './districtMarket';
 import { middleOf } from './numbers';
@@ -95,13 +95,8 @@ export interface IndexAgreement {
 
 /** How far two indexes' 12-month log changes lie apart. */
 export function compareYearlyChanges(ours: IndexPoint[], theirs: IndexPoint[]): IndexAgreement {
-  const yearlyChange = (points: IndexPoint[]) => {
-    const levels = new Map(points.map(({ month, logLevel }) => [month, logLevel]));
-    return (month: number) => (levels.get(month) ?? NaN) - (levels.get(month - 12) ?? NaN);
-  };
-  const [ourChange, theirChange] = [yearlyChange(ours), yearlyChange(theirs)];
   const gaps = ours
-    .map(({ month }) => Math.abs(ourChange(month) - theirChange(month)))
+    .map(({ month }) => Math.abs(changeTo(ours, month, 12) - changeTo(theirs, month, 12)))
     .filter(Number.isFinite);
   return { months: gaps.length, meanGap: mean(gaps) ?? NaN };
 }

@@ -23,3 +23,9 @@ export function curveThrough(points: IndexPoint[]): Curve {
   });
   return { first: points[0]?.month ?? 0, values };
 }
+
+/** The log change over some months, the last of which is `month`. NaN when the index lacks either end. */
+export function changeTo(points: IndexPoint[], month: number, months: number): number {
+  const levelIn = (wanted: number) => points.find((point) => point.month === wanted)?.logLevel ?? NaN;
+  return levelIn(month) - levelIn(month - months);
+}

@@ -1,7 +1,7 @@
 import { group, quantile, sum } from 'd3-array';
 import { isPricedByArea } from '@apt/contract/sizes';
 import type { PropertyType } from '@apt/contract/vocabulary';
-import { curveThrough, valueAt, type Curve, type IndexPoint } from './curve';
+import { changeTo, curveThrough, valueAt, type Curve, type IndexPoint } from './curve';
 import { setsPriceLevel, type LiveDeal } from './deals';
 import { closePairs, fitFloorEffects, measureNoise } from './floors';
 import { fitDistrictCurve, fitDongCurve } from './priceIndex';
@@ -37,7 +37,6 @@ export interface DistrictMarket extends MarketIndex {
 export type Steps<Result> = Generator<void, Result>;
 
 const FLOOR_MONTHS = 60;
-const CALIBRATION_MONTHS = 12;
 const QUIET_MONTHS_INDEXED = 6;
 const USUAL_ERRORS: ErrorQuantiles = { low: -1.28, middle: 0, high: 1.28 };
 const PRIOR_MISSES = 50;
@@ -118,24 +117,16 @@ export function* fitDistrictMarket(
   const properties = historiesUpTo(histories, asOf);
   const fitted = yield* fitMarketIndex(type, properties, coveredMonths);
   const curves = new Map([...fitted.dongIndexes].map(([dong, points]) => [dong, curveThrough(points)]));
-  const knowsLastYear = [asOf - 12, asOf].every((month) =>
-    fitted.districtIndex.some((point) => point.month === month),
-  );
+  const knowsLastYear = Number.isFinite(changeTo(fitted.districtIndex, asOf, 12));
 
   const misses: number[][] = [];
-  const beliefs = new Map<number, Map<number, { now: PriceBelief | null; yearAgo: PriceBelief | null }>>();
+  const beliefs = new Map<number, Record<'now' | 'yearAgo', Map<number, PriceBelief>>>();
   for (const { id, regionCode, deals } of properties) {
     yield;
-    const sizes = [...new Set(deals.map(({ size }) => size))];
     const valuation = new Valuation(deals, curves.get(regionCode)!, fitted.model);
-    valuation.advanceTo(asOf - CALIBRATION_MONTHS);
-    const yearAgo = sizes.map((size) => (knowsLastYear ? valuation.belief(size) : null));
+    const yearAgo = valuation.advanceTo(asOf - 12).beliefs();
     misses.push(valuation.missesUpTo(asOf));
-    valuation.advanceTo(asOf);
-    beliefs.set(
-      id,
-      new Map(sizes.map((size, at) => [size, { now: valuation.belief(size), yearAgo: yearAgo[at]! }])),
-    );
+    beliefs.set(id, { yearAgo, now: valuation.advanceTo(asOf).beliefs() });
   }
 
   const errors = calibrate(misses.flat());
@@ -144,7 +135,8 @@ export function* fitDistrictMarket(
     asOf,
     model: { ...fitted.model, errors },
     priceOf(propertyId, size) {
-      const { now, yearAgo } = beliefs.get(propertyId)?.get(size) ?? {};
+      const now = beliefs.get(propertyId)?.now.get(size);
+      const yearAgo = knowsLastYear && beliefs.get(propertyId)?.yearAgo.get(size);
       if (!now) return null;
       return { ...toEstimate(now, errors), yearAgoPrice: yearAgo ? toEstimate(yearAgo, errors).price : null };
     },

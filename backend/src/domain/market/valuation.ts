@@ -120,6 +120,16 @@ export class Valuation {
     };
   }
 
+  /** Of every size that has a price. */
+  beliefs(): Map<number, PriceBelief> {
+    const beliefs = new Map<number, PriceBelief>();
+    for (const size of this.sizes.keys()) {
+      const belief = this.belief(size);
+      if (belief) beliefs.set(size, belief);
+    }
+    return beliefs;
+  }
+
   estimate(size: number): PriceEstimate | null {
     const belief = this.belief(size);
     return belief && toEstimate(belief, this.model.errors);
