@@ -12,6 +12,7 @@ import {
 } from '../fields';
 import { offsetPaging, pageOf } from '../paging';
 import { dealKind, propertyType } from '../vocabulary';
+import { DEVELOPMENT_KINDS } from './development';
 
 export const MIN_QUERY_LENGTH = 2;
 
@@ -67,18 +68,27 @@ export const propertySort = z.enum(PROPERTY_SORTS);
 export type PropertySort = z.infer<typeof propertySort>;
 
 /** The latest live deal of one size and kind. Size 0 is land or a whole building, with prices for one m². */
-export const headline = z.object({
-  kind: dealKind,
-  size: z.number().int(),
+const latestDeal = z.object({
   /** The sale price, or the deposit of a lease. */
   price: z.number(),
   monthlyRent: money.nullable(),
   dealDate: isoDate,
+  floor: z.number().int().nullable(),
+  /** A direct sale or a renewed lease. */
+  offMarket: z.boolean(),
+  /** For size 0, the deal as it was made. Filters judge this. */
+  whole: z.object({ price: money, areaM2: z.number() }).nullable(),
+});
+export type LatestDeal = z.infer<typeof latestDeal>;
+
+export const headline = latestDeal.extend({
+  kind: dealKind,
+  size: z.number().int(),
   /** The last covered month of the district. */
   asOf: isoMonth,
   marketPrice: z.number().nullable(),
   yearChangePct: z.number().nullable(),
-  /** The latest sale against the highest. */
+  /** The latest sale against the highest. The market price stands in for a direct sale. */
   fromPeakPct: z.number().nullable(),
   leaseRatio: z.number().nullable(),
 });
@@ -102,18 +112,14 @@ export const propertySummary = z.object({
 });
 export type PropertySummary = z.infer<typeof propertySummary>;
 
-const datedPrice = z.object({ price: z.number(), dealDate: isoDate });
-
 export const sizeDetail = z.object({
   size: z.number().int(),
   mostTraded: z.boolean(),
-  asOf: isoMonth,
+  /** Null for a size known only from an announced price or a listing. */
+  asOf: isoMonth.nullable(),
   dealCounts: z.record(dealKind, z.number().int()),
-  latest: z.record(
-    dealKind,
-    datedPrice.extend({ monthlyRent: money.nullable(), floor: z.number().int().nullable() }).nullable(),
-  ),
-  peak: datedPrice.nullable(),
+  latest: z.record(dealKind, latestDeal.nullable()),
+  peak: z.object({ price: z.number(), dealDate: isoDate }).nullable(),
   fromPeakPct: z.number().nullable(),
   marketPrice: z.number().nullable(),
   marketLow: z.number().nullable(),
@@ -131,7 +137,16 @@ export type SizeDetail = z.infer<typeof sizeDetail>;
 export const propertyDetail = propertySummary.extend({
   roadAddress: z.string().nullable(),
   formerNames: z.array(z.string()),
-  /** Smallest first. Empty for a property with no deal. */
+  /** The development zone that it is, or lies in. `complexId` is the complex on a reconstruction zone's lot. */
+  zone: z
+    .object({
+      id: z.string(),
+      kind: z.enum(DEVELOPMENT_KINDS),
+      stage: z.string(),
+      complexId: z.string().nullable(),
+    })
+    .nullable(),
+  /** Smallest first. Empty for a property with no price of any kind. */
   sizes: z.array(sizeDetail),
 });
 export type PropertyDetail = z.infer<typeof propertyDetail>;

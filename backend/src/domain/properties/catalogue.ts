@@ -1,6 +1,8 @@
 import { group } from 'd3-array';
 import Flatbush from 'flatbush';
-import { toEntry, type CatalogueEntry, type PropertyFacts, type SizeFacts } from './entry';
+import { provinceCodeOf } from '../regions/region';
+import { SearchIndex } from '../search/searchIndex';
+import type { CatalogueEntry } from './entry';
 
 export interface Bounds {
   west: number;
@@ -14,18 +16,25 @@ export type PlacedEntry = CatalogueEntry & { lat: number; lng: number };
 export const isPlaced = (entry: CatalogueEntry): entry is PlacedEntry =>
   entry.lat !== null && entry.lng !== null;
 
+const byProminence = (a: CatalogueEntry, b: CatalogueEntry): number =>
+  b.prominence - a.prominence || a.id - b.id;
+
 /** Every property with its figures. Each list that it gives has the most prominent first. */
 export class Catalogue {
   readonly entries: CatalogueEntry[];
   private readonly byId: Map<number, CatalogueEntry>;
   private readonly placed: PlacedEntry[];
   private readonly positions?: Flatbush;
+  private readonly byRegion: Map<string, CatalogueEntry[]>;
+  private names?: SearchIndex<CatalogueEntry>;
 
-  constructor(properties: PropertyFacts[], sizes: (SizeFacts & { propertyId: number })[]) {
-    const sizesOf = group(sizes, ({ propertyId }) => propertyId);
-    this.entries = properties
-      .map((property) => toEntry(property, sizesOf.get(property.id) ?? []))
-      .sort((a, b) => b.prominence - a.prominence || a.id - b.id);
+  constructor(entries: CatalogueEntry[]) {
+    this.entries = entries.toSorted(byProminence);
+    this.byRegion = new Map([
+      ...group(this.entries, ({ regionCode }) => regionCode),
+      ...group(this.entries, ({ districtCode }) => districtCode),
+      ...group(this.entries, ({ regionCode }) => provinceCodeOf(regionCode)),
+    ]);
     this.byId = new Map(this.entries.map((entry) => [entry.id, entry]));
     this.placed = this.entries.filter(isPlaced);
     if (this.placed.length === 0) return;
@@ -36,6 +45,16 @@ export class Catalogue {
 
   get(id: number): CatalogueEntry | undefined {
     return this.byId.get(id);
+  }
+
+  /** By name or address, as people type them. Exact names come before the rest. */
+  named(query: string): CatalogueEntry[] {
+    return (this.names ??= new SearchIndex(this.entries)).find(query);
+  }
+
+  inRegion(...codes: string[]): readonly CatalogueEntry[] {
+    const lists = codes.map((code) => this.byRegion.get(code) ?? []);
+    return lists.length === 1 ? lists[0]! : lists.flat().sort(byProminence);
   }
 
   within({ west, south, east, north }: Bounds): PlacedEntry[] {

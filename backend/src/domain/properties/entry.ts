@@ -1,7 +1,10 @@
-import type { Headline, PropertySummary } from '@apt/contract/api/properties';
+import type { Headline, LatestDeal, PropertySummary } from '@apt/contract/api/properties';
 import { changePct } from '@apt/contract/ratios';
 import type { DealKind, PropertyType } from '@apt/contract/vocabulary';
 import { descending } from 'd3-array';
+import { spellingsOf, type RegionDirectory } from '../regions/directory';
+import { provinceCodeOf } from '../regions/region';
+import { toSearchText, type SearchText } from '../search/searchText';
 
 export interface PropertyFacts {
   id: number;
@@ -17,7 +20,7 @@ export interface PropertyFacts {
   households: number | null;
   lat: number | null;
   lng: number | null;
-  schoolDistrictId: number | null;
+  schoolDistrictId: string | null;
 }
 
 export interface SizeFacts {
@@ -30,7 +33,10 @@ export interface SizeFacts {
   latestSalePrice: number | null;
   latestSaleDate: string | null;
   latestSaleFloor: number | null;
+  latestSaleDirect: boolean | null;
+  latestSaleWhole: LatestDeal['whole'];
   latestLeasePrice: number | null;
+  latestLeaseRenewal: boolean | null;
   latestLeaseDate: string | null;
   latestMonthlyDeposit: number | null;
   latestMonthlyRent: number | null;
@@ -52,6 +58,7 @@ export interface CatalogueEntry extends PropertyFacts {
   headlines: Record<DealKind, Headline[]>;
   /** How large it is, for ranking: its households, or else a guess from its deals. Never shown. */
   prominence: number;
+  searchText: SearchText;
 }
 
 /** A property, and the deal that stands for it under some filters. */
@@ -62,18 +69,27 @@ export interface Match {
 
 const DEALS_PER_HOUSEHOLD = 3;
 
-export function latestDeal(facts: SizeFacts, kind: DealKind) {
-  const [price, dealDate, monthlyRent = null, floor = null] =
-    kind === 'sale'
-      ? [facts.latestSalePrice, facts.latestSaleDate, null, facts.latestSaleFloor]
-      : kind === 'lease'
-        ? [facts.latestLeasePrice, facts.latestLeaseDate]
-        : [facts.latestMonthlyDeposit, facts.latestMonthlyDate, facts.latestMonthlyRent];
-  return price === null || dealDate === null ? null : { price, dealDate, monthlyRent, floor };
+export function latestDeal(facts: SizeFacts, kind: DealKind): LatestDeal | null {
+  const isSale = kind === 'sale';
+  const [price, dealDate, offMarket] = isSale
+    ? [facts.latestSalePrice, facts.latestSaleDate, facts.latestSaleDirect]
+    : kind === 'lease'
+      ? [facts.latestLeasePrice, facts.latestLeaseDate, facts.latestLeaseRenewal]
+      : [facts.latestMonthlyDeposit, facts.latestMonthlyDate];
+  if (price === null || dealDate === null) return null;
+  return {
+    price,
+    monthlyRent: kind === 'monthly' ? facts.latestMonthlyRent : null,
+    dealDate,
+    floor: isSale ? facts.latestSaleFloor : null,
+    offMarket: offMarket === true,
+    whole: isSale ? facts.latestSaleWhole : null,
+  };
 }
 
+/** A direct sale is often within a family, and far below the market, so it is no sign of a fall. */
 export const fromPeakPct = (facts: SizeFacts): number | null =>
-  changePct(facts.peakPrice, facts.latestSalePrice);
+  changePct(facts.peakPrice, facts.latestSaleDirect ? facts.marketPrice : facts.latestSalePrice);
 
 function headlinesOf(sizes: SizeFacts[], kind: DealKind): Headline[] {
   const headlines: Headline[] = [];
@@ -83,9 +99,7 @@ function headlinesOf(sizes: SizeFacts[], kind: DealKind): Headline[] {
     headlines[facts.mostTraded ? 'unshift' : 'push']({
       kind,
       size: facts.size,
-      price: deal.price,
-      monthlyRent: deal.monthlyRent,
-      dealDate: deal.dealDate,
+      ...deal,
       asOf: facts.asOf,
       marketPrice: facts.marketPrice,
       yearChangePct: facts.yearChangePct,
@@ -96,7 +110,20 @@ function headlinesOf(sizes: SizeFacts[], kind: DealKind): Headline[] {
   return headlines.sort((a, b) => descending(a.dealDate, b.dealDate));
 }
 
-export function toEntry(property: PropertyFacts, sizes: SizeFacts[]): CatalogueEntry {
+function searchTextOf(property: PropertyFacts, regions: RegionDirectory): SearchText {
+  const { name, formerNames, address, roadAddress, regionCode, districtCode } = property;
+  const otherRegionNames = [provinceCodeOf(regionCode), districtCode, regionCode]
+    .flatMap((code) => regions.byCode(code) ?? [])
+    .flatMap((region) => [...spellingsOf(region), region.nameEn ?? ''])
+    .filter((spelling) => !address.includes(spelling));
+  return toSearchText([name, ...formerNames], [address, roadAddress ?? '', otherRegionNames.join(' ')]);
+}
+
+export function toEntry(
+  property: PropertyFacts,
+  sizes: SizeFacts[],
+  regions: RegionDirectory,
+): CatalogueEntry {
   const deals = sizes.reduce((sum, size) => sum + size.saleCount + size.leaseCount + size.monthlyCount, 0);
   return {
     ...property,
@@ -107,6 +134,7 @@ export function toEntry(property: PropertyFacts, sizes: SizeFacts[]): CatalogueE
       monthly: headlinesOf(sizes, 'monthly'),
     },
     prominence: property.masked ? 0 : (property.households ?? Math.ceil(deals / DEALS_PER_HOUSEHOLD)),
+    searchText: searchTextOf(property, regions),
   };
 }
 
@@ -127,7 +155,7 @@ export const toSummary = (
   regionCode: property.regionCode,
   households: property.households,
   yearBuilt: property.yearBuilt,
-  schoolDistrictId: property.schoolDistrictId?.toString() ?? null,
+  schoolDistrictId: property.schoolDistrictId,
   masked: property.masked,
   headline,
 });

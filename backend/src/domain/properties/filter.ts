@@ -29,10 +29,10 @@ function dealJudge({ kind, minPrice, maxPrice, minArea, maxArea }: PropertyFilte
     let judged = kind !== undefined && sizes.length > 0;
     for (const each of kinds) {
       for (const headline of headlines[each]) {
-        const price = judgePrice(headline.size ? headline.price : null);
-        const size = judgeSize(headline.size || null);
-        if (price === 'in' && size === 'in') return headline;
-        judged = price === 'out' || size === 'out';
+        const price = (headline.whole ?? headline).price;
+        const size = headline.whole ? sizeOf(headline.whole.areaM2) : headline.size;
+        if (judgePrice(price) === 'in' && judgeSize(size) === 'in') return headline;
+        judged = true;
       }
     }
     return judged ? 'out' : 'unknown';

@@ -6,8 +6,8 @@ type SortKey = (match: Match) => number | string | null | undefined;
 
 const ORDERS: Record<Exclude<PropertySort, 'relevance'>, [SortKey, 'up' | 'down']> = {
   recentDeal: [({ headline }) => headline?.dealDate, 'down'],
-  lowPrice: [({ headline }) => headline?.price, 'up'],
-  highPrice: [({ headline }) => headline?.price, 'down'],
+  lowPrice: [({ headline }) => (headline?.whole ?? headline)?.price, 'up'],
+  highPrice: [({ headline }) => (headline?.whole ?? headline)?.price, 'down'],
   lowPricePerArea: [({ headline }) => headline && headline.price / (headline.size || 1), 'up'],
   yearRise: [({ headline }) => headline?.yearChangePct, 'down'],
   peakFall: [({ headline }) => headline?.fromPeakPct, 'up'],

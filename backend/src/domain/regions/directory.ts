@@ -15,7 +15,7 @@ const only = <T>(items: T[]): T | undefined => (items.length === 1 ? items[0] : 
 const distinct = <T>(items: T[]): T[] => [...new Set(items)];
 
 /** The ways in which addresses write a region's name, without spaces. */
-function spellingsOf({ level, name }: Region): string[] {
+export function spellingsOf({ level, name }: Region): string[] {
   if (level === 'province') {
     const short = /^(충청|전라|경상)/.test(name) ? name[0]! + name[2]! : name.slice(0, 2);
     return [name, short, short + name.at(-1)!];

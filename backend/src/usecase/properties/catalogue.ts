@@ -1,22 +1,44 @@
-import type { PropertySummary } from '@apt/contract/api/properties';
+import { group } from 'd3-array';
 import { Catalogue } from '../../domain/properties/catalogue';
-import { toSummary } from '../../domain/properties/entry';
-import { readPropertyFacts, readSizeFacts } from '../../repository/properties/catalogueRows';
+import { toEntry, type CatalogueEntry } from '../../domain/properties/entry';
+import { found } from '../../domain/refusal';
+import {
+  readDistrictStamps,
+  readPropertyFacts,
+  readSizeFacts,
+} from '../../repository/properties/catalogueRows';
 import { cachedUntilChanged } from '../figures/cached';
+import { loadRegionDirectory } from '../regions/regionDirectory';
 import type { Services } from '../services';
 
-export const loadCatalogue = cachedUntilChanged(
-  ['regions', 'complexes', 'deals', 'schools', 'development', 'registers', 'auctions'],
-  async ({ db }) => new Catalogue(...(await Promise.all([readPropertyFacts(db), readSizeFacts(db)]))),
+const districtsInMemory = cachedUntilChanged(
+  ['regions'],
+  async () => new Map<string, { stamp: string; entries: CatalogueEntry[] }>(),
 );
 
-/** Gives the summary of any property, for lists that hold only ids. Undefined for one that is gone. */
-export async function loadSummaries(
-  services: Services,
-): Promise<(id: number) => PropertySummary | undefined> {
-  const catalogue = await loadCatalogue(services);
-  return (id) => {
-    const entry = catalogue.get(id);
-    return entry && toSummary(entry);
-  };
+async function readDistrict(services: Services, code: string): Promise<CatalogueEntry[]> {
+  const [regions, properties, sizes] = await Promise.all([
+    loadRegionDirectory(services),
+    readPropertyFacts(services.db, code),
+    readSizeFacts(services.db, code),
+  ]);
+  const sizesOf = group(sizes, ({ propertyId }) => propertyId);
+  return properties.map((property) => toEntry(property, sizesOf.get(property.id) ?? [], regions));
 }
+
+/** After a change, only the districts that it touched are read again. */
+export const loadCatalogue = cachedUntilChanged(
+  ['regions', 'complexes', 'deals', 'announced', 'schools', 'development', 'registers', 'auctions'],
+  async (services) => {
+    const districts = await districtsInMemory(services);
+    const stamps = await readDistrictStamps(services.db);
+    for (const { code, stamp } of stamps) {
+      if (districts.get(code)?.stamp !== stamp)
+        districts.set(code, { stamp, entries: await readDistrict(services, code) });
+    }
+    return new Catalogue(stamps.flatMap(({ code }) => districts.get(code)!.entries));
+  },
+);
+
+export const requireProperty = async (services: Services, id: number): Promise<CatalogueEntry> =>
+  found((await loadCatalogue(services)).get(id), 'property');

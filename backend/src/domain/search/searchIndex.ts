@@ -1,0 +1,51 @@
+import { least } from 'd3-array';
+import { INITIAL_PAIRS, initialPairs, isInitial } from './hangul';
+import { FITS, readingsOf, type Fit } from './readings';
+import type { SearchText } from './searchText';
+
+const SPACE = 0x20;
+
+/** Lists items under each of their characters and pairs of initials, so that a query tests only its shortest list. */
+export class SearchIndex<Item extends { searchText: SearchText }> {
+  private readonly byCharacter = new Array<Item[] | undefined>(2 ** 16).fill(undefined);
+  private readonly byInitials = new Array<Item[] | undefined>(INITIAL_PAIRS).fill(undefined);
+
+  constructor(private readonly items: readonly Item[]) {
+    for (const item of items) {
+      const { names, places } = item.searchText;
+      const text = names + places;
+      for (let at = 0; at < text.length; at++) addOnce((this.byCharacter[text.charCodeAt(at)] ??= []), item);
+      for (const pair of initialPairs(names)) addOnce((this.byInitials[pair] ??= []), item);
+    }
+  }
+
+  /** The best fits first, and otherwise in the order in which the items were given. */
+  find(query: string): Item[] {
+    for (const { required, fit } of readingsOf(query)) {
+      const found: Record<Fit, Item[]> = { exact: [], name: [], lot: [], address: [] };
+      for (const item of this.candidates(required)) {
+        const how = fit(item.searchText);
+        if (how) found[how].push(item);
+      }
+      const ranked = ([] as Item[]).concat(...FITS.map((how) => found[how]));
+      if (ranked.length > 0) return ranked;
+    }
+    return [];
+  }
+
+  private candidates(required: string): readonly Item[] {
+    const characters = required
+      .split('')
+      .map((character) => character.charCodeAt(0))
+      .filter((code) => code !== SPACE && !isInitial(code));
+    const lists =
+      characters.length > 0
+        ? characters.map((code) => this.byCharacter[code] ?? [])
+        : initialPairs(required).map((pair) => this.byInitials[pair] ?? []);
+    return least(lists, (list) => list.length) ?? this.items;
+  }
+}
+
+function addOnce<Item>(list: Item[], item: Item): void {
+  if (list.at(-1) !== item) list.push(item);
+}
