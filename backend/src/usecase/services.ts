@@ -19,11 +19,14 @@ export interface Services extends Database {
   now(): Date;
 }
 
+export const databaseFolder = ({ STATE_DIR }: Settings, dataset: Dataset): string =>
+  path.join(STATE_DIR, dataset === 'demo' ? 'demo-database' : 'database');
+
 export async function openServices(settings: Settings, dataset: Dataset = 'real'): Promise<Services> {
   const log = createLogger(settings);
   const demo = dataset === 'demo';
   const url = demo ? undefined : settings.DATABASE_URL;
-  const folder = path.join(settings.STATE_DIR, demo ? 'demo-database' : 'database');
+  const folder = databaseFolder(settings, dataset);
   const database = await openDatabase(url ? { url } : { folder }, log);
   await seedRegions(database);
   return {

@@ -7,7 +7,13 @@ program
   .command('api')
   .description('Serve the API alone, on the real database')
   .option('--site', 'also serve the web app and the console as last built')
+  .option('--demo', 'serve the demo while the real database is empty')
   .action(async (options) => (await import('./serveCommand')).serveCommand(options));
+
+program
+  .command('demo')
+  .description('Bring the demo database up to today')
+  .action(async () => (await import('./serveCommand')).demoCommand());
 
 program
   .command('import')

@@ -1,29 +1,54 @@
+import type { RequestHandler } from 'express';
 import { obtainAdminToken } from '../../infrastructure/adminToken';
 import { readSettings } from '../../infrastructure/settings';
+import { demoJob, demoLoadedOn, holdsData, loadDemo } from '../../usecase/demo/loadDemo';
 import { startJobs } from '../../usecase/jobs/scheduler';
-import { openServices } from '../../usecase/services';
+import { openServices, type Services } from '../../usecase/services';
 import { createApi } from '../http/api';
 import { createApp } from '../http/app';
 import { listen } from '../http/listen';
 import { createSite } from '../http/site';
 import { announceServer } from './runningServer';
 
-export async function serveCommand({ site }: { site?: boolean }): Promise<void> {
+function demoUntilFirstImport(demo: Services, real: Services): RequestHandler {
+  const [demoApi, realApi] = [createApi(demo, real), createApi(real, real)];
+  let switched = false;
+  return async (request, response, next) => {
+    switched ||= await holdsData(real);
+    (switched ? realApi : demoApi)(request, response, next);
+  };
+}
+
+export async function demoCommand(): Promise<void> {
+  const demo = await openServices(readSettings(), 'demo');
+  await loadDemo(demo).finally(demo.close);
+}
+
+export async function serveCommand(
+  options: { site?: boolean; demo?: boolean },
+  building?: Promise<void>,
+): Promise<void> {
   const settings = readSettings();
   const real = await openServices(settings);
-  const server = await listen(
-    createApp(real, createApi(real, real), site ? createSite() : undefined),
-    settings,
-  );
+  const demo = options.demo && !(await holdsData(real)) ? await openServices(settings, 'demo') : undefined;
+  if (demo && !(await demoLoadedOn(demo))) {
+    console.log('Making the demo data…');
+    await loadDemo(demo, undefined, (kind) => console.log(`  demo: ${kind}`));
+  }
+  await building;
+
+  const api = demo ? demoUntilFirstImport(demo, real) : createApi(real, real);
+  const server = await listen(createApp(real, api, options.site ? createSite() : undefined), settings);
   const stopJobs = startJobs(real);
+  const stopDemoJobs = demo && startJobs(demo, [demoJob]);
   if (real.embedded) await announceServer(settings, server.url);
 
   const { token, createdIn } = obtainAdminToken(settings);
   if (createdIn) console.log(`Operator token, shown once and kept in ${createdIn}: ${token}`);
-  console.log(`Ready at ${server.url}`);
+  if (demo) console.log('Serving demo data until the first import.');
+  console.log(`Ready at ${server.url}${options.site ? ' (the console is at /console)' : ''}`);
 
   await new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));
   await server.close();
-  await stopJobs();
-  await real.close();
+  await Promise.all([stopJobs().then(real.close), stopDemoJobs?.().then(demo?.close)]);
 }

@@ -3,8 +3,11 @@ import { claimJobRun } from '../../repository/system';
 import type { Job } from '../capability';
 import type { Services } from '../services';
 
-/** Starts every capability's jobs, and gives the function that stops them. */
-export function startJobs(services: Services): () => Promise<void> {
+/** Gives the function that stops them. */
+export function startJobs(
+  services: Services,
+  jobs: Job[] = services.capabilities.flatMap((capability) => capability.jobs ?? []),
+): () => Promise<void> {
   const stopping = new AbortController();
   const running = new Set<Promise<void>>();
 
@@ -23,15 +26,13 @@ export function startJobs(services: Services): () => Promise<void> {
     return run;
   }
 
-  const timers = services.capabilities
-    .flatMap(({ jobs = [] }) => jobs)
-    .map((job) => {
-      if (job.atStart) void launch(job);
-      // Servers wake a little apart but agree on when the next run is due, so that names this one.
-      return new Cron(job.schedule, { timezone: 'Asia/Seoul', protect: true }, (timer) =>
-        launch(job, timer.nextRun()!),
-      );
-    });
+  const timers = jobs.map((job) => {
+    if (job.atStart) void launch(job);
+    // Servers wake a little apart but agree on when the next run is due, so that names this one.
+    return new Cron(job.schedule, { timezone: 'Asia/Seoul', protect: true }, (timer) =>
+      launch(job, timer.nextRun()!),
+    );
+  });
 
   return async () => {
     for (const timer of timers) timer.stop();
