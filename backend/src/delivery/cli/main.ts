@@ -22,6 +22,12 @@ program
   .option('--as-of <date>', 'the day on which the files were downloaded')
   .action(async (paths, options) => (await import('./importCommand')).importCommand(paths, options));
 
+program
+  .command('tiles')
+  .description("Build the app's map tiles, if their source has changed")
+  .option('--out <folder>', 'where to put them, in place of mobile/assets/tiles')
+  .action(async (options) => (await import('./tilesCommand')).tilesCommand(options));
+
 try {
   await program.parseAsync();
 } catch (error) {

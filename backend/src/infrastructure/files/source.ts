@@ -37,9 +37,20 @@ async function openWorkbook(path: string): Promise<Source> {
   };
 }
 
+/** How a PMTiles archive begins, and the whole `head` of its source. */
+export const PMTILES_MARK = 'PMTiles\u0003';
+
+function openTileArchive(path: string): Source {
+  const refuse = (): never => {
+    throw refusedFile('A PMTiles file can hold only a base map');
+  };
+  return { path, head: PMTILES_MARK, preview: [], rows: refuse, text: refuse };
+}
+
 export async function openSource(path: string, onRead?: (bytes: number) => void): Promise<Source> {
   const start = await firstBytes(path);
   if (start.length === 0) throw refusedFile('The file is empty');
+  if (start.toString('latin1', 0, PMTILES_MARK.length) === PMTILES_MARK) return openTileArchive(path);
   if (isWorkbook(start)) return openWorkbook(path);
 
   const encoding: string = chardet.detect(start) ?? '';

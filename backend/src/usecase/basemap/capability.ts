@@ -1,3 +1,4 @@
 import type { Capability } from '../capability';
+import { basemapImporter } from './basemapImporter';
 
-export const basemapCapability: Capability = {};
+export const basemapCapability: Capability = { importers: [basemapImporter] };
