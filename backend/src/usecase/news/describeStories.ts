@@ -1,0 +1,63 @@
+import type { NewsArticle, NewsPlace, NewsStory } from '@apt/contract/api/news';
+import { index, sort } from 'd3-array';
+import type { Entry } from '../../domain/news/storyIndex';
+import { readArticles, type StoredArticle } from '../../repository/news/articleReads';
+import { readComplexes, readCurrentRegions } from '../../repository/news/subjects';
+import { cachedUntilChanged } from '../figures/cached';
+import type { Services } from '../services';
+
+/** The address at which a reader opens an article. */
+export type LinkTo = (article: Pick<StoredArticle, 'id' | 'url'>) => string;
+
+const loadPlaces = cachedUntilChanged(['regions'], async ({ db }) => {
+  const regions = await readCurrentRegions(db);
+  return new Map<string, NewsPlace>(
+    regions.map(({ code, name, nameEn, lat, lng }) => [code, { code, name, nameEn, lat, lng }]),
+  );
+});
+
+export const describeArticle = (article: StoredArticle, linkTo: LinkTo): NewsArticle => ({
+  id: String(article.id),
+  title: article.title,
+  source: article.source,
+  publishedAt: article.publishedAt.toISOString(),
+  url: linkTo(article),
+});
+
+/** Whatever has been deleted since it was indexed or tagged is left out. */
+export async function describeStories(
+  services: Services,
+  entries: Entry[],
+  linkTo: LinkTo,
+): Promise<NewsStory[]> {
+  if (entries.length === 0) return [];
+  const [places, articles, complexes] = await Promise.all([
+    loadPlaces(services),
+    readArticles(
+      services.db,
+      entries.flatMap(({ story }) => story.map(({ id }) => id)),
+    ),
+    readComplexes(
+      services.db,
+      entries.flatMap(({ propertyIds }) => propertyIds),
+    ),
+  ]);
+  const articlesById = index(articles, ({ id }) => id);
+  const complexesById = index(complexes, ({ id }) => id);
+
+  return entries.flatMap((entry) => {
+    const article = articlesById.get(entry.id);
+    if (!article) return [];
+    const others = entry.story.flatMap(({ id }) => (id === entry.id ? [] : (articlesById.get(id) ?? [])));
+    return {
+      ...describeArticle(article, linkTo),
+      summary: article.summary,
+      topics: article.topics,
+      places: article.regionCodes.flatMap((code) => places.get(code) ?? []),
+      properties: article.propertyIds
+        .flatMap((id) => complexesById.get(id) ?? [])
+        .map(({ id, name }) => ({ id: String(id), name })),
+      others: sort(others, ({ publishedAt }) => publishedAt).map((other) => describeArticle(other, linkTo)),
+    };
+  });
+}
