@@ -1,3 +1,4 @@
+import { districtCodeOf } from '../regions/region';
 import { anyOf } from './anyOf';
 
 export interface NamedComplex {
@@ -24,7 +25,7 @@ const keyOf = (name: string): string =>
     .replace(/(?<=\d)(단지|차)$/, '');
 
 const districtsOf = (complexes: NamedComplex[]): number =>
-  new Set(complexes.map(({ regionCode }) => regionCode.slice(0, 5))).size;
+  new Set(complexes.map(({ regionCode }) => districtCodeOf(regionCode))).size;
 
 function append<Item>(lists: Map<string, Item[]>, key: string, item: Item): void {
   const list = lists.get(key);

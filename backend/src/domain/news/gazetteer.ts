@@ -1,6 +1,7 @@
+import { districtCodeOf, type Region } from '../regions/region';
 import { ComplexNames, type NamedComplex } from './complexNames';
 import { findPlaces, type PlaceMention } from './placeMentions';
-import { placeNamesOf, type NamedRegion, type PlaceName } from './placeNames';
+import { placeNamesOf, type PlaceName } from './placeNames';
 import { findSpans, type Span } from './spans';
 
 export interface Whereabouts {
@@ -22,7 +23,7 @@ const isPlacedElsewhere = ({ start, parts }: Span & { parts: NamedComplex[] }, p
     ({ end, codes }) =>
       end === start - 1 &&
       codes.length > 0 &&
-      !codes.some((code) => parts[0]!.regionCode.startsWith(code.slice(0, 5))),
+      !codes.some((code) => parts[0]!.regionCode.startsWith(districtCodeOf(code))),
   );
 
 /** Finds our regions and complexes in headlines. It would rather miss one than name the wrong one. */
@@ -30,7 +31,7 @@ export class Gazetteer {
   private readonly places: Map<string, PlaceName>;
   private readonly complexes: ComplexNames;
 
-  constructor(regions: NamedRegion[], complexes: NamedComplex[]) {
+  constructor(regions: Region[], complexes: NamedComplex[]) {
     this.places = placeNamesOf(regions);
     this.complexes = new ComplexNames(complexes, (name) => this.places.get(name)?.doubtful === false);
   }

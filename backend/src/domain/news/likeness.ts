@@ -1,3 +1,4 @@
+import { districtCodeOf } from '../regions/region';
 import { anyOf } from './anyOf';
 import type { Whereabouts } from './gazetteer';
 
@@ -85,7 +86,7 @@ const overlap = <Item>(one: Item[], other: Item[]): boolean => one.some((item) =
 const differ = <Item>(one: Item[], other: Item[]): boolean =>
   one.length > 0 && other.length > 0 && !overlap(one, other);
 
-const districtsOf = ({ regionCodes }: Gist): string[] => regionCodes.map((code) => code.slice(0, 5));
+const districtsOf = ({ regionCodes }: Gist): string[] => regionCodes.map((code) => districtCodeOf(code));
 const dongsOf = ({ regionCodes }: Gist): string[] => regionCodes.filter((code) => code.length === 10);
 const namesPlace = (gist: Gist): boolean => gist.regionCodes.length + gist.unsettled.length > 0;
 const lacksPlaceOf = (one: Gist, other: Gist): boolean =>
@@ -124,6 +125,10 @@ const BONUS = { figure: 0.15, complex: 0.15, district: 0.1, placeInOneOnly: -0.1
 
 /** The share of their wording that two headlines have in common, raised by the facts on which they agree. */
 export function likeness(one: Gist, other: Gist): number {
+  const sameComplex = overlap(one.propertyIds, other.propertyIds);
+  // One figure about one complex is one event, whatever the wording.
+  if (sameComplex && compareFigures(one, other).includes(true)) return 1;
+
   let shared = 0;
   for (const pair of one.pairs) if (other.pairs.has(pair)) shared++;
   if (shared < MIN_SHARED_PAIRS) return 0;
@@ -133,7 +138,7 @@ export function likeness(one: Gist, other: Gist): number {
   return (
     shared / Math.sqrt(one.pairs.size * other.pairs.size) +
     BONUS.figure * compareFigures(one, other).filter(Boolean).length +
-    (overlap(one.propertyIds, other.propertyIds) ? BONUS.complex : 0) +
+    (sameComplex ? BONUS.complex : 0) +
     (sameDistrict ? BONUS.district : 0) +
     (namesPlace(one) === namesPlace(other) ? 0 : BONUS.placeInOneOnly)
   );

@@ -15,7 +15,7 @@ const NOT_A_PLACE_AFTER = anyOf('(건설|부동산|주택|분양|내수|체감|�
 /** 대구의 강남 and 제2의 판교 are somewhere else. */
 const COMPARISON = /(의|판) (강남|판교|분당|대치동|여의도)$/;
 
-export const liesIn = (inner: string[], outer: string[]): boolean =>
+const liesIn = (inner: string[], outer: string[]): boolean =>
   inner.every((code) => outer.some((parent) => code.startsWith(parent)));
 
 const provinceOf = ([code]: string[]): string[] => [code!.slice(0, 2)];
@@ -50,8 +50,13 @@ export function findPlaces(title: string, names: Map<string, PlaceName>): PlaceM
   const candidates = findSpans(title, (words) => names.get(zoneKey(words.replace(/ (?=\d)/, '')))).filter(
     ({ end }) => !COMPARISON.test(title.slice(0, end)),
   );
-  return candidates.flatMap(({ start, end }, at) => {
+  const mentions = candidates.flatMap(({ start, end }, at) => {
     const meanings = plausibleMeanings(title, candidates, at);
     return meanings.length === 0 ? [] : [{ start, end, codes: meanings.length === 1 ? meanings[0]! : [] }];
+  });
+  // 수원 영통구 is one ward, not all of the city's.
+  return mentions.map((mention, at) => {
+    const next = mentions[at + 1]?.codes ?? [];
+    return next.length > 0 && liesIn(next, mention.codes) ? { ...mention, codes: next } : mention;
   });
 }

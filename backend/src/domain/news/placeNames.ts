@@ -1,11 +1,5 @@
-import type { RegionLevel } from '@apt/contract/vocabulary';
 import { group } from 'd3-array';
-
-export interface NamedRegion {
-  code: string;
-  level: RegionLevel;
-  fullName: string;
-}
+import type { Region } from '../regions/region';
 
 /** What a name can mean. A meaning has several codes when it is a group of regions, or a city with wards. */
 export interface PlaceName {
@@ -50,6 +44,8 @@ const FAMOUS_DONGS = new Set(
   ),
 );
 const SEOUL = '11';
+/** 광주 is no longer a region, but its districts still go by it, and it shares its name with a city in 경기. */
+const GWANGJU = ['12210', '12240', '12270', '12300', '12330'];
 
 /** The key of a redevelopment zone such as 장위12구역, which is named after its dong. */
 export const zoneKey = (words: string): string => words.replace(/\d+(구역|지구)$/, '#');
@@ -61,7 +57,7 @@ function shortNamesOfProvince(name: string): string[] {
 }
 
 /** Every way in which a headline may name one of these regions, without spaces. */
-export function placeNamesOf(regions: NamedRegion[]): Map<string, PlaceName> {
+export function placeNamesOf(regions: Region[]): Map<string, PlaceName> {
   const names = new Map<string, PlaceName>();
   function add(name: string, codes: string[], doubtful = EVERYDAY_WORDS.has(name)): void {
     const known = names.get(name);
@@ -77,6 +73,8 @@ export function placeNamesOf(regions: NamedRegion[]): Map<string, PlaceName> {
     for (const name of [fullName, ...shortNamesOfProvince(fullName)]) add(name, [code]);
   }
 
+  for (const name of ['광주', '광주시', '광주광역시']) add(name, GWANGJU);
+
   const cities = group(levels.get('district') ?? [], ({ fullName }) => fullName.split(' ', 2).join(' '));
   for (const [city, districts] of cities) {
     const wards = districts.filter(({ fullName }) => fullName !== city);
@@ -90,7 +88,6 @@ export function placeNamesOf(regions: NamedRegion[]): Map<string, PlaceName> {
 
   for (const { code, fullName } of levels.get('dong') ?? []) {
     const name = fullName.split(' ').at(-1)!;
-    if (name.endsWith('리')) continue;
     add(name, [code], name.length < 3 || name.endsWith('면'));
     const stem = name.slice(0, -1);
     if (stem.length < 2 || name.endsWith('가')) continue;

@@ -1,5 +1,6 @@
 import { DAY_MS, koreanDate, monthOf } from '@apt/contract/dates';
 import { greatest, max, rollup, sort } from 'd3-array';
+import { districtCodeOf } from '../regions/region';
 import { topicBitsOf, type Entry, type Matcher } from './storyIndex';
 import { WEIGHT } from './weight';
 
@@ -33,7 +34,7 @@ export const bearsOn =
 
 /** Each step nearer, from province to district, dong and complex, makes up for a month of age. */
 export function byNearness(stories: Entry[], { regionCode, propertyId }: Subject): Entry[] {
-  const steps = [regionCode.slice(0, 5), regionCode];
+  const steps = [districtCodeOf(regionCode), regionCode];
   const nearness = ({ regionCodes, propertyIds }: Entry) =>
     propertyId !== undefined && propertyIds.includes(propertyId)
       ? steps.length + 1

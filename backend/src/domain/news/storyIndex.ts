@@ -1,4 +1,5 @@
 import { NEWS_TOPICS, type NewsFilter, type NewsTopic } from '@apt/contract/api/news';
+import { districtCodeOf } from '../regions/region';
 import type { Article } from './article';
 import type { Tags } from './tags';
 
@@ -39,7 +40,7 @@ function areaMatcher(regionCodes: string[], propertyIds: number[]): Matcher {
   function isWanted(tag: string): boolean {
     let verdict = verdicts.get(tag);
     if (verdict === undefined) {
-      verdict = regionCodes.some((code) => tag.startsWith(code) || tag === code.slice(0, 5));
+      verdict = regionCodes.some((code) => tag.startsWith(code) || tag === districtCodeOf(code));
       verdicts.set(tag, verdict);
     }
     return verdict;

@@ -1,16 +1,11 @@
-import type { NewsPlace } from '@apt/contract/api/news';
-import { eq, inArray, not } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { NamedComplex } from '../../domain/news/complexNames';
-import type { NamedRegion } from '../../domain/news/placeNames';
 import type { Db } from '../../infrastructure/database/database';
 import { properties } from '../schema/properties';
 import { regions } from '../schema/regions';
 import { isAnyOf } from './articleReads';
 
 const complex = { id: properties.id, name: properties.name, regionCode: properties.regionCode };
-
-export const readCurrentRegions = (db: Db): Promise<(NamedRegion & NewsPlace)[]> =>
-  db.select().from(regions).where(not(regions.retired)).orderBy(regions.code);
 
 export const readNamedComplexes = (db: Db): Promise<NamedComplex[]> =>
   db

@@ -20,7 +20,7 @@ export const newsArticles = pgTable(
     summary: text(),
     source: text().notNull(),
     publishedAt: instant().notNull(),
-    topics: text().$type<NewsTopic>().array().notNull(),
+    topics: text().array().$type<NewsTopic[]>().notNull(),
     regionCodes: text().array().notNull(),
     propertyIds: integer().array().notNull(),
     weight: smallint().notNull(),

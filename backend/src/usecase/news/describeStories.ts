@@ -1,20 +1,13 @@
-import type { NewsArticle, NewsPlace, NewsStory } from '@apt/contract/api/news';
+import type { NewsArticle, NewsStory } from '@apt/contract/api/news';
 import { index, sort } from 'd3-array';
 import type { Entry } from '../../domain/news/storyIndex';
 import { readArticles, type StoredArticle } from '../../repository/news/articleReads';
-import { readComplexes, readCurrentRegions } from '../../repository/news/subjects';
-import { cachedUntilChanged } from '../figures/cached';
+import { readComplexes } from '../../repository/news/subjects';
+import { loadRegionDirectory } from '../regions/regionDirectory';
 import type { Services } from '../services';
 
 /** The address at which a reader opens an article. */
 export type LinkTo = (article: Pick<StoredArticle, 'id' | 'url'>) => string;
-
-const loadPlaces = cachedUntilChanged(['regions'], async ({ db }) => {
-  const regions = await readCurrentRegions(db);
-  return new Map<string, NewsPlace>(
-    regions.map(({ code, name, nameEn, lat, lng }) => [code, { code, name, nameEn, lat, lng }]),
-  );
-});
 
 export const describeArticle = (article: StoredArticle, linkTo: LinkTo): NewsArticle => ({
   id: String(article.id),
@@ -31,8 +24,8 @@ export async function describeStories(
   linkTo: LinkTo,
 ): Promise<NewsStory[]> {
   if (entries.length === 0) return [];
-  const [places, articles, complexes] = await Promise.all([
-    loadPlaces(services),
+  const [regions, articles, complexes] = await Promise.all([
+    loadRegionDirectory(services),
     readArticles(
       services.db,
       entries.flatMap(({ story }) => story.map(({ id }) => id)),
@@ -53,7 +46,9 @@ export async function describeStories(
       ...describeArticle(article, linkTo),
       summary: article.summary,
       topics: article.topics,
-      places: article.regionCodes.flatMap((code) => places.get(code) ?? []),
+      places: article.regionCodes
+        .flatMap((code) => regions.byCode(code) ?? [])
+        .map(({ code, name, nameEn, lat, lng }) => ({ code, name, nameEn, lat, lng })),
       properties: article.propertyIds
         .flatMap((id) => complexesById.get(id) ?? [])
         .map(({ id, name }) => ({ id: String(id), name })),

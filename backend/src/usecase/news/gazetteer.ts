@@ -2,8 +2,9 @@ import { touches, type Change } from '../../domain/changes';
 import { Gazetteer } from '../../domain/news/gazetteer';
 import { readLatestArticles } from '../../repository/news/articleReads';
 import { lockArticles, replaceArticles, takeRevisions } from '../../repository/news/articleWrites';
-import { readCurrentRegions, readNamedComplexes } from '../../repository/news/subjects';
+import { readNamedComplexes } from '../../repository/news/subjects';
 import { cachedUntilChanged } from '../figures/cached';
+import { loadRegionDirectory } from '../regions/regionDirectory';
 import type { Services } from '../services';
 
 export const NAMING_TOPICS = ['regions', 'complexes'] as const;
@@ -11,7 +12,8 @@ const ARTICLES_RETAGGED = 3000;
 
 export const loadGazetteer = cachedUntilChanged(
   NAMING_TOPICS,
-  async ({ db }) => new Gazetteer(await readCurrentRegions(db), await readNamedComplexes(db)),
+  async (services) =>
+    new Gazetteer((await loadRegionDirectory(services)).all, await readNamedComplexes(services.db)),
 );
 
 /** Recent articles learn of regions and complexes that were imported after them. */
