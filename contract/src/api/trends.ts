@@ -50,8 +50,8 @@ const trend = z.object({
     })
     .nullable(),
   /**
-   * From this month on, off-market deals are marked and stay out of `price`. That alone multiplies it by `shift`,
-   * so divide by it in any change across the month.
+   * From this month on, off-market deals are marked and stay out of the trend. That alone multiplies it (for
+   * `monthly`, the rent) by `shift`, so divide by that in any change across the month.
    */
   marking: z.object({ month: isoMonth, shift: z.number() }).nullable(),
   /** The highest floor of each band. Null where floors are unknown or fewer than three. */

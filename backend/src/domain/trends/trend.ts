@@ -26,6 +26,8 @@ export interface TrendChoice {
   floor?: FloorBand;
 }
 
+/** A trend is an estimate, and more digits would pass it off as a deal. */
+const TREND_DIGITS = 4;
 const LINKING_MONTHS = 6;
 const LEAST_SHIFT = 0.01;
 
@@ -83,7 +85,10 @@ export function buildTrend(
 
   const marking =
     markedFrom !== null && first !== undefined && markedFrom > first
-      ? { month: fromMonthNumber(markedFrom), shift: shiftAt(markedFrom, chosen, priceOf) }
+      ? {
+          month: fromMonthNumber(markedFrom),
+          shift: shiftAt(markedFrom, chosen, kind === 'monthly' ? rentOf : priceOf),
+        }
       : null;
 
   // No deal pulls on the line across a gap, or across a change in which deals count.
@@ -95,7 +100,7 @@ export function buildTrend(
     new Map(
       stretches
         .flatMap(([, deals]) => trendLine(deals.map((deal) => ({ month: deal.month, value: valueOf(deal) }))))
-        .map(({ month, value }) => [month, rounded(value)]),
+        .map(({ month, value }) => [month, rounded(Number(value.toPrecision(TREND_DIGITS)))]),
     );
   const prices = lineOf(priceOf);
   const rents = kind === 'monthly' ? lineOf(rentOf) : undefined;

@@ -5,7 +5,7 @@ export function ChartGhost() {
     <Ghost>
       <GhostBlock className="h-9" />
       <GhostBlock className="h-12 w-3/5" />
-      <GhostBlock className="h-[200px]" />
+      <GhostBlock className="h-[216px]" />
       <GhostBlock className="h-16" />
       <GhostBlock className="h-10 w-4/5" />
     </Ghost>

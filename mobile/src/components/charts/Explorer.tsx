@@ -54,10 +54,10 @@ export function Explorer({ title, frame, buckets, viewport, selected, onSelect }
   const pointed = pointedTime === null ? selected : nearestBucket(buckets, pointedTime);
   const latest = useMemo(() => {
     const inView = buckets.filter((bucket) => overlaps(bucket, settled));
-    const isTelling = ({ start, readings }: Bucket) =>
-      start < model.present && readings.some((reading) => reading?.time !== undefined);
+    const mainLine = model.tracks.findIndex(({ series }) => series.type === 'line');
+    const isTelling = ({ start, readings }: Bucket) => start < model.present && readings[mainLine];
     return inView.findLast(isTelling) ?? inView.at(-1);
-  }, [buckets, settled, model.present]);
+  }, [buckets, settled, model]);
   const shown = pointed ?? latest;
   const position = shown ? buckets.indexOf(shown) : 0;
   const summary = useMemo(

@@ -1,3 +1,4 @@
+import { groups } from 'd3-array';
 import { memo, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -14,7 +15,7 @@ import type { Series } from './types';
 import { gapText, spanText } from './wording';
 
 const BOX = 'M1 1h14v10H1z';
-const MOST_NAMED_GAPS = 3;
+const MOST_DATED_GAPS = 3;
 
 function Key({ label, children }: PropsWithChildren<{ label: string }>) {
   return (
@@ -83,8 +84,10 @@ export const Legend = memo(function Legend({
     return first < past && !isRead(track, model);
   });
   const gaps = model.gaps.filter((gap) => overlaps(gap, view));
-  const gapNames = gaps.map((gap) =>
-    gaps.length > MOST_NAMED_GAPS ? gapText(gap) : `${gapText(gap)} (${spanText(gap, format)})`,
+  const gapNames = groups(gaps, gapText).map(([name, spans]) =>
+    spans.length > MOST_DATED_GAPS
+      ? name
+      : `${name} (${spans.map((span) => spanText(span, format)).join(', ')})`,
   );
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-1">
@@ -107,7 +110,7 @@ export const Legend = memo(function Legend({
           <Path d={hatchPath(1, 15, 12)} stroke={colors.faint} />
         </Key>
       )}
-      {[...new Set(gapNames)].map((name) => (
+      {gapNames.map((name) => (
         <Key key={name} label={name}>
           <Path d={BOX} fill={colors.faint} fillOpacity={2 * GAP_OPACITY} />
         </Key>

@@ -22,15 +22,21 @@ function ValueAxes({ frame: { panels, width, height } }: { frame: Frame }) {
   return (
     <Svg width={width + GUTTER} height={height + TIME_AXIS_HEIGHT} style={StyleSheet.absoluteFill}>
       <Path d={`${rules.join('')}M0 ${height - 0.5}H${width}`} stroke={colors.hairline} />
-      {panels.map(({ title, ticks, unit, top, y }) => (
-        <Fragment key={top}>
-          {title ? (
-            <SvgText x={0} y={top + AXIS_FONT_SIZE} {...font} fontFamily={fontFamilies.strong}>
-              {title}
+      {panels.map((panel) => (
+        <Fragment key={panel.top}>
+          {panel.title ? (
+            <SvgText x={0} y={panel.top + AXIS_FONT_SIZE} {...font} fontFamily={fontFamilies.strong}>
+              {panel.title}
             </SvgText>
           ) : null}
-          {tickTexts(ticks, unit, format).map((text, index) => (
-            <SvgText key={index} x={width + GUTTER} y={y(ticks[index]!) + 4} textAnchor="end" {...font}>
+          {tickTexts(panel, format).map((text, index) => (
+            <SvgText
+              key={index}
+              x={width + GUTTER}
+              y={panel.y(panel.ticks[index]!) + 4}
+              textAnchor="end"
+              {...font}
+            >
               {text}
             </SvgText>
           ))}

@@ -11,7 +11,7 @@ const CELL_WIDTH = 84;
 
 // Plain styles, as this is rendered on every step of a scrub.
 const styles = StyleSheet.create({
-  cells: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 2, paddingTop: 4 },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 2, paddingVertical: 4 },
   cell: { flexGrow: 1, maxWidth: '100%', justifyContent: 'space-between' },
 });
 

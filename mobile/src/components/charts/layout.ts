@@ -10,11 +10,11 @@ import { OVERSCAN, xAt } from './zoom';
 export const GUTTER = 46;
 export const TIME_AXIS_HEIGHT = 28;
 
-const HEIGHTS = { only: 200, stacked: 128, bars: 64 };
-const PANEL_SPACING = 12;
+const HEIGHTS = { only: 216, stacked: 144, bars: 64 };
+const PANEL_SPACING = 16;
 /** Keeps the peak's and the trough's labels inside the panel. */
 const HEADROOM = 22;
-const TICK_SPACING = 46;
+const TICK_SPACING = 44;
 /** An axis spans at least this share of its values, so that noise is not magnified into a swing. */
 const LEAST_SPREAD = 0.1;
 /** A dot this many times above every line is drawn at the top edge, so that it does not flatten the rest. */

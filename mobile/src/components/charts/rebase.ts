@@ -9,7 +9,7 @@ function startingValues(tracks: Track[], view: Span): number[] {
 }
 
 function scaled(track: Track, factor: number): Track {
-  const values = track.values.map((value) => value * factor);
+  const values = track.values.map((value) => Number((value * factor).toPrecision(4)));
   return { ...track, values, highs: values };
 }
 

@@ -5,7 +5,8 @@ import { max, min, sum } from 'd3-array';
 import { useChartText } from '@/i18n/charts';
 import { DASH, type Format } from '@/i18n/format';
 import { isRead, type Bucket, type Reading } from './buckets';
-import { knownIn, type ChartModel, type GapSpan, type Track } from './model';
+import type { Panel } from './layout';
+import { isBars, knownIn, type ChartModel, type GapSpan, type Track } from './model';
 import { intersect, overlaps, toDateRange, type Span } from './time';
 import type { TimeTick } from './timeTicks';
 import type { Unit } from './types';
@@ -19,14 +20,13 @@ export function valueText(value: number, unit: Unit, format: Format, short = fal
   return unit === 'count' ? format.count(roundToTenth(value)) : value.toFixed(1);
 }
 
-export function tickTexts(ticks: number[], unit: Unit, format: Format): string[] {
+export function tickTexts({ ticks, unit, tracks }: Panel, format: Format): string[] {
   // The short style rounds to 1,000만, and a tick must say exactly where it stands.
   const short = ticks.every((tick) => tick % 1000 === 0);
   return ticks.map((tick) => {
     if (unit === 'money') return valueText(tick, unit, format, short);
-    return unit === 'percent' || unit === 'change'
-      ? `${tick}%`.replace('-', '−')
-      : format.count(Math.abs(tick));
+    if (tracks.every(isBars)) return t('countTick', { amount: format.count(Math.abs(tick)) });
+    return unit === 'percent' || unit === 'change' ? `${tick}%`.replace('-', '−') : format.count(tick);
   });
 }
 

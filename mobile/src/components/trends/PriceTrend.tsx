@@ -1,15 +1,15 @@
-import type { FloorBand } from '@apt/contract/api/trends';
+import { FLOOR_BANDS, type FloorBand } from '@apt/contract/api/trends';
 import type { DealKind } from '@apt/contract/vocabulary';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { ChartGhost, TimeChart } from '@/components/charts';
-import { Pill, PillRow, QueryView } from '@/components/ui';
+import { Pill, PillMenu, PillRow, QueryView } from '@/components/ui';
 import { useChartNews } from '@/hooks/useChartNews';
 import { useCommonText } from '@/i18n/common';
 import { useTrendText } from '@/i18n/trends';
 import { useTrend } from '@/lib/api/trends';
 import { BucketDeals } from './BucketDeals';
-import { FloorPicker } from './FloorPicker';
+import { floorLimits } from './floors';
 import { TrendHeadlines } from './TrendHeadlines';
 import { trendChart } from './trendSeries';
 
@@ -34,7 +34,7 @@ export function PriceTrend({ propertyId, size, kind }: PriceTrendProps) {
   const query = useTrend(propertyId, { ...asked, kind }, { keepLast: true });
   const main = query.data;
   const offered: Record<Option, boolean> = {
-    both: kind !== 'monthly',
+    both: kind !== 'monthly' && size !== 0,
     district: main?.months.some(({ districtIndex }) => districtIndex !== null) ?? false,
     announced: main !== undefined && main.kind !== 'monthly' && main.announced.length > 0,
     news: true,
@@ -51,12 +51,16 @@ export function PriceTrend({ propertyId, size, kind }: PriceTrendProps) {
     [main, other, district, announced, t, common],
   );
   const marks = useChartNews(isOn('news'));
+  const floorOptions = [undefined, ...FLOOR_BANDS].map((band) => {
+    const { minFloor = '', maxFloor = '' } = floorLimits(main?.floors ?? null, band);
+    return { value: band, label: t(band ?? 'allFloors', { from: minFloor, to: maxFloor }) };
+  });
 
   return (
     <View>
       <PillRow>
-        {(main?.floors || floor) && (
-          <FloorPicker floors={main?.floors ?? null} value={floor} onChange={setFloor} />
+        {main?.floors && (
+          <PillMenu label={t('floor')} options={floorOptions} value={floor} onChange={setFloor} />
         )}
         {OPTIONS.filter((option) => offered[option]).map((option) => (
           <Pill

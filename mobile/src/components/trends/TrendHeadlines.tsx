@@ -33,9 +33,9 @@ export function TrendHeadlines({ trend, period }: { trend: Trend; period: DateRa
   return (
     <View className="flex-row flex-wrap gap-2 rounded-card bg-muted px-3.5 py-3">
       <Headline
-        label={t('change')}
+        label={t(trend.kind === 'monthly' ? 'rentChange' : 'change')}
         value={<Change variant="section" weight="heavy" percent={change?.percent ?? null} />}
-        note={change && `${format.month(change.from)} – ${format.month(change.to)}`}
+        note={change && `${format.month(change.from)} –\n${format.month(change.to)}`}
       />
       <Headline
         label={t('pace')}

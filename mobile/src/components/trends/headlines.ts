@@ -15,15 +15,16 @@ export interface Headlines {
 }
 
 /** Months that are still being reported count in none of these. */
-export function headlinesOf({ months, marking, households }: Trend, period: DateRange): Headlines {
+export function headlinesOf({ kind, months, marking, households }: Trend, period: DateRange): Headlines {
   const inPeriod = months.filter(({ month }) => month >= monthOf(period.from) && month <= monthOf(period.to));
 
-  const priced = inPeriod.filter(({ price, state }) => price !== null && state !== 'provisional');
+  const field = kind === 'monthly' ? 'monthlyRent' : 'price';
+  const priced = inPeriod.filter((month) => month[field] !== null && month.state !== 'provisional');
   const [first, last] = [priced[0], priced.at(-1)];
   let change = null;
   if (first && last && first !== last) {
     const shift = marking && first.month < marking.month && last.month >= marking.month ? marking.shift : 1;
-    change = { from: first.month, to: last.month, percent: changePct(first.price! * shift, last.price) };
+    change = { from: first.month, to: last.month, percent: changePct(first[field]! * shift, last[field]) };
   }
 
   const complete = months.filter(({ state }) => state === 'complete');
@@ -36,7 +37,12 @@ export function headlinesOf({ months, marking, households }: Trend, period: Date
   return {
     change,
     pace: hasNorm
-      ? { percent: (count / usual) * 100, months: recent.length, count, usual: roundToTenth(usual) }
+      ? {
+          percent: (count / usual) * 100,
+          months: recent.length,
+          count,
+          usual: usual < 10 ? roundToTenth(usual) : Math.round(usual),
+        }
       : null,
     turnover: households && recent.length > 0 ? { percent: (yearly / households) * 100, yearly } : null,
   };

@@ -47,7 +47,13 @@ function kindSeries(trend: Trend, isPaired: boolean, { t, common }: TrendWords):
           { label: named(t('rent')), field: 'monthlyRent', column: 'monthlyRents' },
           { label: named(t('deposit')), field: 'price', column: 'prices' },
         ] as const)
-      : ([{ label: named(common(kind)), field: 'price', column: 'prices' }] as const);
+      : ([
+          {
+            label: t(size === 0 ? 'perArea' : 'trend', { name: common(kind) }),
+            field: 'price',
+            column: 'prices',
+          },
+        ] as const);
   const offMarket =
     kind === 'sale'
       ? ({ label: t('direct'), shape: 'diamond' } as const)
@@ -104,7 +110,7 @@ function gapSeries(sale: Trend, lease: Trend, { t }: TrendWords): Series[] {
     high: price,
   }));
   return [
-    { type: 'band', label: t('gap'), color: 'faint', difference: true, points },
+    { type: 'band', label: t('gap'), color: 'accent', difference: true, points },
     {
       type: 'figure',
       label: t('leaseRatio'),

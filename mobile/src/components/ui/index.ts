@@ -10,6 +10,7 @@ export { goBack, Page } from './Page';
 export { PagedList } from './PagedList';
 export { Pill, PillRow } from './Pill';
 export { PillChoice } from './PillChoice';
+export { PillMenu } from './PillMenu';
 export { QueryBox } from './QueryBox';
 export { AgeMark, Pending, QueryView } from './QueryView';
 export { RoundButton } from './RoundButton';

@@ -6,7 +6,7 @@ import { Change, Figure, FigureGrid, Section } from '@/components/ui';
 import { useCommonText } from '@/i18n/common';
 import { useFormat } from '@/i18n/format';
 import { useStatisticsText } from '@/i18n/statistics';
-import { METRICS } from './metrics';
+import { figureText } from './metrics';
 
 const SHOWN = ['avgPrice', 'leaseRatio', 'dealVolume'] as const;
 
@@ -36,7 +36,7 @@ export function LatestMonth({ months, kind }: { months: RegionStat[]; kind: Deal
           }
         />
         {SHOWN.map((metric) => {
-          const write = format[METRICS[metric].unit];
+          const write = (value: number | null) => figureText(metric, value, format);
           return (
             <Figure
               key={metric}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { RegionPicker } from '@/components/regions/RegionPicker';
 import { RegionSheet } from '@/components/regions/RegionSheet';
@@ -15,7 +15,11 @@ function ComparedPill({ code, onRemove }: { code: string; onRemove(): void }) {
   return <Pill icon="close" label={name} aria-label={t('remove', { name })} onPress={onRemove} />;
 }
 
-export function RegionBar({ code, compared }: { code: string | undefined; compared: string[] }) {
+export function RegionBar({
+  code,
+  compared,
+  children,
+}: PropsWithChildren<{ code?: string; compared: string[] }>) {
   const t = useStatisticsText();
   const [adding, setAdding] = useState(false);
   const compare = (codes: string[]) => choose({ compare: codes.join() });
@@ -32,6 +36,7 @@ export function RegionBar({ code, compared }: { code: string | undefined; compar
       {code && compared.length + 1 < REGION_LOOKS.length && (
         <Pill icon="add" label={t('compare')} onPress={() => setAdding(true)} />
       )}
+      {children}
       <RegionSheet
         value={code}
         open={adding}

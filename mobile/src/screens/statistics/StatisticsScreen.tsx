@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { ChartGhost } from '@/components/charts';
 import { RelatedNews } from '@/components/news/RelatedNews';
-import { Page, Pending, PillChoice, StateMessage, Text, Toggle } from '@/components/ui';
+import { Page, Pending, PillChoice, PillMenu, Section, StateMessage, Toggle } from '@/components/ui';
 import { useCommonText } from '@/i18n/common';
 import { useStatisticsText } from '@/i18n/statistics';
 import { refusalOf } from '@/lib/api/client';
@@ -29,15 +29,16 @@ export function StatisticsScreen() {
     <Page title={t('title')}>
       <View className="gap-2">
         <View>
-          <RegionBar code={code} compared={compared} />
-          {types.length > 1 && (
-            <PillChoice
-              label={t('type')}
-              options={types.map((value) => ({ value, label: common(value) }))}
-              value={type}
-              onChange={(chosen) => choose({ type: chosen })}
-            />
-          )}
+          <RegionBar code={code} compared={compared}>
+            {types.length > 1 && (
+              <PillMenu
+                label={t('type')}
+                options={types.map((value) => ({ value, label: common(value) }))}
+                value={type}
+                onChange={(chosen) => choose({ type: chosen })}
+              />
+            )}
+          </RegionBar>
           <PillChoice
             label={t('metric')}
             options={METRIC_NAMES.map((value) => ({ value, label: t(value) }))}
@@ -45,9 +46,7 @@ export function StatisticsScreen() {
             onChange={(chosen) => choose({ metric: chosen })}
           />
         </View>
-        <Text variant="caption" color="secondary">
-          {t(`${metric}Hint`)}
-        </Text>
+        <Section title={t(metric)} hint={t(`${metric}Hint`)} />
         {kinds.length > 1 && (
           <Toggle
             label={t('kind')}

@@ -9,7 +9,7 @@ import { Change, Icon, QueryView, Section, Tap, Text } from '@/components/ui';
 import { useFormat } from '@/i18n/format';
 import { useStatisticsText } from '@/i18n/statistics';
 import { useSubRegionStats, type StatsSelection } from '@/lib/api/statistics';
-import { METRIC_NAMES, METRICS, type Metric } from './metrics';
+import { figureText, METRIC_NAMES, METRICS, type Metric } from './metrics';
 
 type Column = 'name' | 'changePct' | 'figure';
 
@@ -42,7 +42,6 @@ export const SubRegionTable = memo(function SubRegionTable({
     ascending(keyOf(a) ?? 0, keyOf(b) ?? 0) * (order.rising ? 1 : -1);
   const rows = [...(query.data?.items ?? [])].sort(compare);
   const { from, to, type, kind } = selection;
-  const { unit } = METRICS[figure];
   const asCsv = () =>
     toCsv([
       [
@@ -130,7 +129,7 @@ export const SubRegionTable = memo(function SubRegionTable({
                     <Change percent={row.changePct} />
                   </View>
                   <Text role="cell" variant="label" weight="strong" className={`text-right ${WIDTHS.figure}`}>
-                    {unit === 'money' ? format.money(row[figure], 'short') : format[unit](row[figure])}
+                    {figureText(figure, row[figure], format)}
                   </Text>
                 </View>
               ))}

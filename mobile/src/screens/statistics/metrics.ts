@@ -1,6 +1,7 @@
 import type { RegionStat } from '@apt/contract/api/statistics';
 import { DEAL_KINDS, type DealKind } from '@apt/contract/vocabulary';
 import type { Unit } from '@/components/charts';
+import type { Format } from '@/i18n/format';
 
 /** Each metric's unit, and the kinds of deal that it can be shown for, the usual one first. */
 export const METRICS = {
@@ -15,6 +16,15 @@ export const METRICS = {
 
 export type Metric = keyof typeof METRICS;
 export const METRIC_NAMES = Object.keys(METRICS) as Metric[];
+
+export function figureText(
+  metric: Exclude<Metric, 'priceIndex'>,
+  value: number | null,
+  format: Format,
+): string {
+  const { unit } = METRICS[metric];
+  return unit === 'money' ? format.money(value, 'short') : format[unit](value);
+}
 
 /** One for each region that can be shown at once. */
 export const REGION_LOOKS = [
