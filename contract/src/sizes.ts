@@ -12,3 +12,7 @@ export const approximateSupplyPyeong = (size: number): number =>
 
 /** No two plots or whole buildings are alike, so they are compared by the m² and get no forecast. */
 export const isPricedByArea = (type: PropertyType): boolean => type === 'land' || type === 'commercial';
+
+/** The middle of a size stands for its areas. The prices of size 0 are by the m² already. */
+export const pricePerM2 = (price: number, size: number): number =>
+  size === 0 ? price : price / (size + 0.5);

@@ -1,4 +1,5 @@
 import type { PropertySort } from '@apt/contract/api/properties';
+import { pricePerM2 } from '@apt/contract/sizes';
 import { quickselect, range } from 'd3-array';
 import type { Match } from './entry';
 
@@ -8,7 +9,7 @@ const ORDERS: Record<Exclude<PropertySort, 'relevance'>, [SortKey, 'up' | 'down'
   recentDeal: [({ headline }) => headline?.dealDate, 'down'],
   lowPrice: [({ headline }) => (headline?.whole ?? headline)?.price, 'up'],
   highPrice: [({ headline }) => (headline?.whole ?? headline)?.price, 'down'],
-  lowPricePerArea: [({ headline }) => headline && headline.price / (headline.size || 1), 'up'],
+  lowPricePerArea: [({ headline }) => headline && pricePerM2(headline.price, headline.size), 'up'],
   yearRise: [({ headline }) => headline?.yearChangePct, 'down'],
   peakFall: [({ headline }) => headline?.fromPeakPct, 'up'],
   leaseRatio: [({ headline }) => headline?.leaseRatio, 'down'],

@@ -1,9 +1,17 @@
 import { PROPERTY_SORTS, type PropertySort } from '@apt/contract/api/properties';
-import { PillChoice } from '@/components/ui';
+import { PillChoice, SheetChoice } from '@/components/ui';
 import { useSortText } from '@/i18n/sorts';
 
-export function SortPicker(choice: { value: PropertySort; onChange(sort: PropertySort): void }) {
+interface SortPickerProps {
+  value: PropertySort;
+  onChange(sort: PropertySort): void;
+  /** One pill that opens a sheet, in place of a row of them. */
+  compact?: boolean;
+}
+
+export function SortPicker({ compact, ...choice }: SortPickerProps) {
+  const Choice = compact ? SheetChoice : PillChoice;
   const t = useSortText();
   const options = PROPERTY_SORTS.map((value) => ({ value, label: t(value) }));
-  return <PillChoice label={t('sort')} options={options} {...choice} />;
+  return <Choice label={t('sort')} options={options} {...choice} />;
 }

@@ -1,5 +1,4 @@
-import type { Headline, PropertySummary } from '@apt/contract/api/properties';
-import { addMonths } from '@apt/contract/dates';
+import type { PropertySort, PropertySummary } from '@apt/contract/api/properties';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Tap, Text } from '@/components/ui';
@@ -7,7 +6,7 @@ import { useCommonText } from '@/i18n/common';
 import { useFormat } from '@/i18n/format';
 import { usePropertyText } from '@/i18n/property';
 import { openProperty } from './openProperty';
-import { buildingFacts, joinFacts, priceText } from './wording';
+import { buildingFacts, isOldDeal, joinFacts, priceText, sortedFigure, wholeDealText } from './wording';
 
 interface PropertyRowProps {
   property: PropertySummary;
@@ -15,30 +14,31 @@ interface PropertyRowProps {
   onPress?(): void;
   /** One more fact, such as the distance. */
   note?: string;
+  /** The order of the list, whose figure the row then shows. */
+  sort?: PropertySort;
   /** A control beside the row. */
   aside?: ReactNode;
 }
 
-const isOld = ({ dealDate, asOf }: Headline): boolean => dealDate < addMonths(asOf, -11);
-
-export function PropertyRow({ property, onPress, note, aside }: PropertyRowProps) {
+export function PropertyRow({ property, onPress, note, sort, aside }: PropertyRowProps) {
   const t = usePropertyText();
   const common = useCommonText();
   const format = useFormat();
   const { id, name, address, type, headline } = property;
   const price = headline ? priceText(headline, format) : t('noDeals');
+  const extra = note ?? sortedFigure(headline, sort, format);
   const deal =
     headline &&
     joinFacts(
       common(headline.kind),
-      headline.size > 0 && format.area(headline.size),
+      wholeDealText(headline, format) ?? format.area(headline.size),
       format.month(headline.dealDate),
     );
 
   return (
     <View className="flex-row items-center gap-3">
       <Tap
-        label={[name, address, price, deal, note].filter(Boolean).join(', ')}
+        label={[name, address, price, deal, extra].filter(Boolean).join(', ')}
         onPress={onPress ?? (() => openProperty(id, headline))}
         className="flex-1 gap-0.5 py-3"
       >
@@ -48,7 +48,7 @@ export function PropertyRow({ property, onPress, note, aside }: PropertyRowProps
           </Text>
           <Text
             variant={headline ? 'section' : 'label'}
-            color={headline && !isOld(headline) ? 'body' : 'secondary'}
+            color={headline && !isOldDeal(headline, headline.asOf) ? 'body' : 'secondary'}
           >
             {price}
           </Text>
@@ -66,7 +66,7 @@ export function PropertyRow({ property, onPress, note, aside }: PropertyRowProps
             {joinFacts(common(type), ...buildingFacts(property, format))}
           </Text>
           <Text variant="caption" weight="strong">
-            {note}
+            {extra}
           </Text>
         </View>
       </Tap>

@@ -29,7 +29,7 @@ const KIND_COLORS = { sale: 'accent', lease: 'blue', monthly: 'green' } as const
 const toPoints = (deals: DealColumns | undefined, column: 'prices' | 'monthlyRents'): Point[] =>
   deals ? Array.from(cumsum(deals.days), (date, index) => ({ date, value: deals[column][index]! })) : [];
 
-function trendPoints({ months, marking }: Trend, field: 'price' | 'monthlyRent'): Point[] {
+export function trendPoints({ months, marking }: Trend, field: 'price' | 'monthlyRent'): Point[] {
   const points = months.map((month) => ({ date: month.month, value: month[field] }));
   // The step that a new mark makes is no price move, so the line does not climb it.
   return marking && marking.shift !== 1

@@ -1,0 +1,66 @@
+import { useWindowDimensions, View } from 'react-native';
+import type { Slot } from '@/components/property/comparison';
+import { pyeongText } from '@/components/property/sizes';
+import { joinFacts } from '@/components/property/wording';
+import { Icon, SheetChoice, Tag, Tap, Text } from '@/components/ui';
+import { useCompareText } from '@/i18n/compare';
+import { useFormat } from '@/i18n/format';
+import { SLOT_LOOKS, type Side } from './sides';
+
+const NARROWEST = 130;
+
+interface SlotCardProps {
+  slot: Slot;
+  side: Side | undefined;
+  onChoose(): void;
+  onResize(size: number): void;
+}
+
+export function SlotCard({ slot, side, onChoose, onResize }: SlotCardProps) {
+  const t = useCompareText();
+  const format = useFormat();
+  const { letter, color } = SLOT_LOOKS[slot];
+  const width = { flexBasis: NARROWEST * useWindowDimensions().fontScale };
+
+  if (!side) {
+    const label = t('choose', { slot: letter });
+    return (
+      <Tap
+        label={label}
+        onPress={onChoose}
+        className="min-h-28 grow items-center justify-center gap-1 rounded-card border border-dashed border-faint p-3"
+        style={width}
+      >
+        <Icon name="add-circle" size={28} color={color} />
+        <Text variant="label" weight="strong" className="text-center">
+          {label}
+        </Text>
+      </Tap>
+    );
+  }
+
+  const { name, type, sizes } = side.property;
+  return (
+    <View className="grow rounded-card bg-muted px-3 pb-1.5" style={width}>
+      <Tap label={t('change', { slot: letter, name })} onPress={onChoose} className="grow gap-1 pb-1 pt-3">
+        <View className="flex-row items-center justify-between">
+          <Tag label={letter} tone={color} />
+          <Icon name="search-outline" size={18} color="secondary" />
+        </View>
+        <Text weight="heavy">{name}</Text>
+      </Tap>
+      {side.figures?.size ? (
+        <SheetChoice
+          label={t('sizeOf', { slot: letter })}
+          shown={format.area(side.figures.size)}
+          options={sizes.map(({ size }) => ({
+            value: size,
+            label: joinFacts(format.area(size), pyeongText(type, size, format)),
+          }))}
+          value={side.figures.size}
+          onChange={onResize}
+        />
+      ) : null}
+    </View>
+  );
+}
