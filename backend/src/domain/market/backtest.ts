@@ -2,7 +2,8 @@ import { group, mean, median } from 'd3-array';
 import type { PropertyType } from '@apt/contract/vocabulary';
 import { changeTo, curveThrough, valueAt, type IndexPoint } from './curve';
 import { setsPriceLevel } from './deals';
-import { fitDistrictMarket, type PropertyHistory, type Steps } from './districtMarket';
+import { fitDistrictMarket, type PropertyHistory } from './districtMarket';
+import type { Steps } from './steps';
 import { middleOf } from './numbers';
 import { EVIDENCE_MONTHS } from './valuation';
 

@@ -1,7 +1,8 @@
 import { max, sort } from 'd3-array';
 import { DEAL_KINDS, type DealKind, type PropertyType } from '@apt/contract/vocabulary';
 import { inComparableUnits, PRICED_KINDS, type TradedProperty } from './deals';
-import { fitDistrictMarket, type PropertyHistory, type Steps } from './districtMarket';
+import { fitDistrictMarket, type PropertyHistory } from './districtMarket';
+import type { Steps } from './steps';
 import { sizeFiguresOf, type Markets, type SizeFigures } from './sizeFigures';
 
 export const historiesOf = (properties: TradedProperty[], kind: DealKind): PropertyHistory[] =>

@@ -6,6 +6,7 @@ import { setsPriceLevel, type LiveDeal } from './deals';
 import { closePairs, fitFloorEffects, measureNoise } from './floors';
 import { fitDistrictCurve, fitDongCurve } from './priceIndex';
 import { monthsWithMarks, priceLinks } from './priceLinks';
+import type { Steps } from './steps';
 import { toEstimate, Valuation } from './valuation';
 import type { ErrorQuantiles, PriceBelief, PriceEstimate, PriceModel } from './valuation';
 
@@ -32,9 +33,6 @@ export interface DistrictMarket extends MarketIndex {
   asOf: number;
   priceOf(propertyId: number, size: number): SizePrice | null;
 }
-
-/** Long work that yields wherever it can be paused. */
-export type Steps<Result> = Generator<void, Result>;
 
 const FLOOR_MONTHS = 60;
 const QUIET_MONTHS_INDEXED = 6;

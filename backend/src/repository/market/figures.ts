@@ -3,6 +3,7 @@ import { fromMonthNumber, toMonthNumber } from '@apt/contract/dates';
 import type { PropertyType } from '@apt/contract/vocabulary';
 import type { IndexPoint } from '../../domain/market/curve';
 import { PRICED_KINDS, type PricedKind } from '../../domain/market/deals';
+import type { MarketIndex } from '../../domain/market/districtMarket';
 import type { DistrictIndex } from '../../domain/market/priceIndex';
 import type { Markets, SizeFigures } from '../../domain/market/sizeFigures';
 import { copyInto, copyLine } from '../../infrastructure/database/copy';
@@ -20,6 +21,9 @@ export interface IndexKey {
 
 const isIndex = ({ regionCode, type, kind }: IndexKey): SQL | undefined =>
   and(eq(priceIndex.regionCode, regionCode), eq(priceIndex.type, type), eq(priceIndex.kind, kind));
+
+const isWithin = (districtCode: string): SQL =>
+  between(priceIndex.regionCode, districtCode, `${districtCode}99999`);
 
 async function insertIndexes(tx: Db, indexes: (IndexKey & { points: IndexPoint[] })[]): Promise<void> {
   const lines = indexes.flatMap(({ regionCode, type, kind, points }) =>
@@ -44,11 +48,7 @@ export function replaceDistrictFigures(
     await tx.delete(sizeFigures).where(inArray(sizeFigures.propertyId, members));
     await insertAll(tx, sizeFigures, figures);
 
-    await tx
-      .delete(priceIndex)
-      .where(
-        and(between(priceIndex.regionCode, districtCode, `${districtCode}99999`), eq(priceIndex.type, type)),
-      );
+    await tx.delete(priceIndex).where(and(isWithin(districtCode), eq(priceIndex.type, type)));
     await tx
       .delete(priceModels)
       .where(and(eq(priceModels.districtCode, districtCode), eq(priceModels.type, type)));
@@ -86,6 +86,23 @@ export async function readIndex(db: Db, key: IndexKey): Promise<IndexPoint[]> {
   return toPoints(row?.points);
 }
 
+/** The indexes of a district and of its dongs. */
+export async function readIndexesWithin(
+  db: Db,
+  { regionCode, type, kind }: IndexKey,
+): Promise<Pick<MarketIndex, 'districtIndex' | 'dongIndexes'>> {
+  const rows = await db
+    .select({ code: priceIndex.regionCode, points: pointList })
+    .from(priceIndex)
+    .where(and(isWithin(regionCode), eq(priceIndex.type, type), eq(priceIndex.kind, kind)))
+    .groupBy(priceIndex.regionCode);
+  const dongIndexes = new Map(rows.map(({ code, points }) => [code, toPoints(points)]));
+  const districtIndex = dongIndexes.get(regionCode) ?? [];
+  dongIndexes.delete(regionCode);
+  return { districtIndex, dongIndexes };
+}
+
+/** The indexes of a province's districts. */
 export async function readDistrictIndexes(
   db: Db,
   { regionCode, type, kind }: IndexKey,

@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { toMonthNumber } from '@apt/contract/dates';
 import type { DealKind, PropertyType } from '@apt/contract/vocabulary';
+import type { PriceModel } from '../../domain/market/valuation';
 import type { Db } from '../../infrastructure/database/database';
 import { coverage } from '../schema/deals';
 import { priceModels } from '../schema/market';
@@ -32,4 +33,20 @@ export async function readCoveredMonths(
   const months: Record<DealKind, number[]> = { sale: [], lease: [], monthly: [] };
   for (const { kind, month } of rows) months[kind].push(toMonthNumber(month));
   return months;
+}
+
+export interface SaleMarket extends MarketScope {
+  asOf: number;
+  dealCount: number;
+  model: PriceModel;
+}
+
+/** Every district and type that has sales. */
+export async function readSaleMarkets(db: Db): Promise<SaleMarket[]> {
+  const rows = await db
+    .select()
+    .from(priceModels)
+    .where(eq(priceModels.kind, 'sale'))
+    .orderBy(priceModels.districtCode, priceModels.type);
+  return rows.map((row) => ({ ...row, asOf: toMonthNumber(row.asOf) }));
 }

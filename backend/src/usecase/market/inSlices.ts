@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Steps } from '../../domain/market/districtMarket';
+import type { Steps } from '../../domain/market/steps';
 
 const SLICE_MS = 8;
 

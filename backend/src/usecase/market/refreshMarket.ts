@@ -1,4 +1,3 @@
-import { Semaphore } from 'async-mutex';
 import { flatGroup } from 'd3-array';
 import { touches, type Change } from '../../domain/changes';
 import { PRICED_KINDS } from '../../domain/market/deals';
@@ -15,9 +14,7 @@ import { readDistrictDeals } from '../../repository/market/liveDeals';
 import { readCoveredMonths, readMarketScopes, type MarketScope } from '../../repository/market/scopes';
 import type { Services } from '../services';
 import { inSlices } from './inSlices';
-
-/** While one district is computed, the database reads the next and writes the last. */
-const DISTRICTS_AT_ONCE = 3;
+import { inTurns } from './inTurns';
 
 const reaches = ({ districtCode, propertyType }: Change, scope: MarketScope): boolean =>
   (!districtCode || districtCode === scope.districtCode) && (!propertyType || propertyType === scope.type);
@@ -37,12 +34,7 @@ export async function refreshMarket({ db }: Services, allChanges: Change[]): Pro
     changes.some((change) => reaches(change, scope)),
   );
 
-  const turns = new Semaphore(DISTRICTS_AT_ONCE);
-  // All must have ended before a failure frees the refresh lock.
-  const outcomes = await Promise.allSettled(
-    scopes.map((scope) => turns.runExclusive(() => refreshDistrict(db, scope))),
-  );
-  for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
+  await inTurns(scopes, (scope) => refreshDistrict(db, scope));
 
   const provinces = flatGroup(
     scopes,
