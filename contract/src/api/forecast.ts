@@ -28,20 +28,30 @@ const horizon = z.object({
 });
 export type Horizon = z.infer<typeof horizon>;
 
-const forecast = z.object({
+const readyForecast = z.object({
   propertyId: z.string(),
-  size: z.number().int().nullable(),
-  /** Anything but `ready` says why there are no horizons. */
-  status: z.enum(['ready', 'training', 'pricedByArea', 'noMarketPrice', 'shortHistory']),
+  size: z.number().int(),
+  status: z.literal('ready'),
   /** The day on which the model was trained. */
-  modelDate: isoDate.nullable(),
+  modelDate: isoDate,
   /** The horizons count from this month and its market price. */
-  asOf: isoMonth.nullable(),
-  marketPrice: z.number().nullable(),
+  asOf: isoMonth,
+  marketPrice: z.number(),
   horizons: z.array(horizon),
-  investmentScore: outOfHundred.nullable(),
+  investmentScore: outOfHundred,
   scoreParts: z.array(scorePart),
 });
+
+const noForecast = z.object({
+  propertyId: z.string(),
+  status: z.enum(['training', 'pricedByArea', 'noMarketPrice', 'shortHistory']),
+  modelDate: z.null(),
+  horizons: z.array(horizon).max(0),
+  investmentScore: z.null(),
+});
+export type NoForecast = z.infer<typeof noForecast>;
+
+const forecast = z.union([readyForecast, noForecast]);
 export type Forecast = z.infer<typeof forecast>;
 
 export const getForecast = endpoint({

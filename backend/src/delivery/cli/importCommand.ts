@@ -1,4 +1,5 @@
 import { createReadStream } from 'node:fs';
+import { runTraining } from '@apt/contract/api/forecast';
 import { runRefresh, uploadImport, type ImportSummary } from '@apt/contract/api/imports';
 import { isoDate } from '@apt/contract/fields';
 import { groupDigits } from '@apt/contract/money';
@@ -8,6 +9,7 @@ import { Refusal } from '../../domain/refusal';
 import { listDataFiles, type DataFile } from '../../infrastructure/files/dataFolder';
 import { fromWorkingFolder, readSettings } from '../../infrastructure/settings';
 import { refreshFigures } from '../../usecase/figures/refreshFigures';
+import { trainForecasts } from '../../usecase/forecast/training';
 import { importFile } from '../../usecase/imports/runImport';
 import { onRealDatabase } from './runningServer';
 
@@ -68,13 +70,13 @@ export async function importCommand(paths: string[], { asOf }: { asOf?: string }
     directly: (services) =>
       importAll(files, {
         load: (file, onRead) => importFile(services, { ...file, asOf, onRead }),
-        refresh: () => refreshFigures(services),
+        refresh: () => refreshFigures(services).then(() => trainForecasts(services)),
       }),
     throughServer: (call) =>
       importAll(files, {
         load: ({ path, name, topic }) =>
           call(uploadImport, { query: { name, topic, asOf, refresh: false } }, createReadStream(path)),
-        refresh: () => call(runRefresh, {}),
+        refresh: () => call(runRefresh, {}).then(() => call(runTraining, {})),
       }),
   });
 }

@@ -28,6 +28,15 @@ program
   .option('--out <folder>', 'where to put them, in place of mobile/assets/tiles')
   .action(async (options) => (await import('./tilesCommand')).tilesCommand(options));
 
+program
+  .command('backtest')
+  .description('Measure the market price, the forecast and the score against what happened later')
+  .option('--from <month>', 'the first month of sales to price (default: eleven months before --to)')
+  .option('--to <month>', 'the last month of sales to price (default: the last covered month)')
+  .option('--origin-month <1-12>', 'the month of each year from which to forecast (default: 6)')
+  .option('--only <part>', 'price or forecast')
+  .action(async (options) => (await import('./backtestCommand')).backtestCommand(options));
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -2,6 +2,7 @@ import type { RequestHandler } from 'express';
 import { obtainAdminToken } from '../../infrastructure/adminToken';
 import { readSettings } from '../../infrastructure/settings';
 import { demoJob, demoLoadedOn, holdsData, loadDemo } from '../../usecase/demo/loadDemo';
+import { trainingJob } from '../../usecase/forecast/training';
 import { startJobs } from '../../usecase/jobs/scheduler';
 import { openServices, type Services } from '../../usecase/services';
 import { createApi } from '../http/api';
@@ -40,7 +41,7 @@ export async function serveCommand(
   const api = demo ? demoUntilFirstImport(demo, real) : createApi(real, real);
   const server = await listen(createApp(real, api, options.site ? createSite() : undefined), settings);
   const stopJobs = startJobs(real);
-  const stopDemoJobs = demo && startJobs(demo, [demoJob]);
+  const stopDemoJobs = demo && startJobs(demo, [demoJob, trainingJob]);
   if (real.embedded) await announceServer(settings, server.url);
 
   const { token, createdIn } = obtainAdminToken(settings);

@@ -1,10 +1,10 @@
 import { demoMacro } from '../../domain/forecast/demo';
 import type { Capability } from '../capability';
 import { macroImporter } from './macroImporter';
-import { trainWhenSettled } from './training';
+import { trainingJob } from './training';
 
 export const forecastCapability: Capability = {
   importers: [macroImporter],
-  jobs: [{ name: 'forecast', schedule: '*/5 * * * * *', atStart: true, run: trainWhenSettled }],
+  jobs: [trainingJob],
   demoFiles: demoMacro,
 };

@@ -1,4 +1,4 @@
-import { FORECAST_YEARS, type Forecast } from '@apt/contract/api/forecast';
+import { FORECAST_YEARS, type Forecast, type NoForecast } from '@apt/contract/api/forecast';
 import { koreanDate } from '@apt/contract/dates';
 import { roundToTenth } from '@apt/contract/ratios';
 import { isPricedByArea } from '@apt/contract/sizes';
@@ -20,22 +20,15 @@ export async function forecastOf(
     await readPricedSize(db, propertyId, chosenSize),
     'property',
   );
-  const start = {
+  const none = (status: NoForecast['status']): NoForecast => ({
     propertyId: String(propertyId),
-    size: size ?? chosenSize ?? null,
-    asOf: sales?.asOf ?? null,
-    marketPrice,
-  };
-  const none = (status: Forecast['status']): Forecast => ({
-    ...start,
     status,
     modelDate: null,
     horizons: [],
     investmentScore: null,
-    scoreParts: [],
   });
   if (isPricedByArea(type)) return none('pricedByArea');
-  if (size === null || marketPrice === null) return none('noMarketPrice');
+  if (size === null || marketPrice === null || !sales) return none('noMarketPrice');
 
   // In this order, a training that ends between the two reads cannot look like one that skipped the size.
   const training = await readLastTraining(db);
@@ -54,9 +47,12 @@ export async function forecastOf(
     return { years, price: priceAt(0), low: priceAt(-1), high: priceAt(1), pastErrorPct };
   });
   return {
-    ...start,
+    propertyId: String(propertyId),
+    size,
     status: 'ready',
     modelDate: koreanDate(training.endedAt),
+    asOf: sales.asOf,
+    marketPrice,
     horizons,
     investmentScore: investmentScore(outlook.partScores),
     scoreParts: nameParts(outlook.partScores),

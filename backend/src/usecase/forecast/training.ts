@@ -22,6 +22,7 @@ import { readIndex, readIndexesWithin } from '../../repository/market/figures';
 import { readDistrictDeals } from '../../repository/market/liveDeals';
 import { readSaleMarkets, type SaleMarket } from '../../repository/market/scopes';
 import { readPendingChanges } from '../../repository/system';
+import type { Job } from '../capability';
 import { inSlices } from '../market/inSlices';
 import { inTurns } from '../market/inTurns';
 import type { Services } from '../services';
@@ -87,10 +88,17 @@ export function trainForecasts(services: Services, stopping?: AbortSignal): Prom
 }
 
 /** Waits out a run of imports, and keeps a stream of small changes from filling the server with training. */
-export async function trainWhenSettled(services: Services, stopping: AbortSignal): Promise<void> {
+async function trainWhenSettled(services: Services, stopping: AbortSignal): Promise<void> {
   const last = await readLastTraining(services.db);
   const isResting =
     last && Math.abs(services.now().getTime() - last.endedAt.getTime()) < last.tookMs * REST_PER_TRAINING;
   if (isResting || (await readPendingChanges(services.db)).length > 0) return;
   if (!(await isCurrent(services, last))) await trainForecasts(services, stopping);
 }
+
+export const trainingJob: Job = {
+  name: 'forecast',
+  schedule: '*/10 * * * * *',
+  atStart: true,
+  run: trainWhenSettled,
+};
