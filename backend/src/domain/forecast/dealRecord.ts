@@ -1,18 +1,12 @@
-import { bisector, group, max, sort } from 'd3-array';
+import { max, sort } from 'd3-array';
 import { FORECAST_YEARS } from '@apt/contract/api/forecast';
 import type { Curve } from '../market/curve';
-import { setsPriceLevel, type LiveDeal, type TradedProperty } from '../market/deals';
+import { bySize, during, setsPriceLevel, type LiveDeal, type TradedProperty } from '../market/deals';
 import { mapInSteps, type Steps } from '../market/steps';
 import { middleOf } from '../market/numbers';
 import { Valuation, type PriceBelief, type PriceModel } from '../market/valuation';
 
 const OUTCOME_MONTHS = 3;
-
-const byMonth = bisector((deal: LiveDeal) => deal.month);
-
-/** The deals of some months, the last of which is `last`. */
-const during = (deals: LiveDeal[], months: number, last: number): LiveDeal[] =>
-  deals.slice(byMonth.right(deals, last - months), byMonth.right(deals, last));
 
 const middleLogPrice = (deals: LiveDeal[]): number =>
   deals.length > 0 ? Math.log(middleOf(deals.map(({ price }) => price))) : NaN;
@@ -29,8 +23,8 @@ export class DealRecord {
     this.id = id;
     this.regionCode = regionCode;
     this.sales = deals.sale.filter(setsPriceLevel);
-    this.salesBySize = group(this.sales, ({ size }) => size);
-    this.leasesBySize = group(deals.lease.filter(setsPriceLevel), ({ size }) => size);
+    this.salesBySize = bySize(this.sales);
+    this.leasesBySize = bySize(deals.lease, setsPriceLevel);
   }
 
   /** The sizes that had a market price in each of these months. No later deal plays a part. */
@@ -41,7 +35,7 @@ export class DealRecord {
 
   salesInYearTo(month: number, size?: number): number {
     const sales = size === undefined ? this.sales : this.salesBySize.get(size)!;
-    return byMonth.right(sales, month) - byMonth.right(sales, month - 12);
+    return during(sales, 12, month).length;
   }
 
   logPeak(size: number, month: number): number {

@@ -1,7 +1,7 @@
-import { group, mean, median } from 'd3-array';
+import { mean, median, sum } from 'd3-array';
 import type { PropertyType } from '@apt/contract/vocabulary';
 import { changeTo, curveThrough, valueAt, type IndexPoint } from './curve';
-import { setsPriceLevel } from './deals';
+import { bySize, during, setsPriceLevel } from './deals';
 import { fitDistrictMarket, type PropertyHistory } from './districtMarket';
 import type { Steps } from './steps';
 import { middleOf } from './numbers';
@@ -41,10 +41,7 @@ export function* tryMonth(
     inRange: 0,
   };
   for (const { id, deals } of properties) {
-    const relevant = deals.filter(
-      (deal) => deal.month <= month && deal.month >= month - EVIDENCE_MONTHS && setsPriceLevel(deal),
-    );
-    for (const [size, ofSize] of group(relevant, (deal) => deal.size)) {
+    for (const [size, ofSize] of bySize(during(deals, EVIDENCE_MONTHS + 1, month), setsPriceLevel)) {
       const earlier = ofSize.filter((deal) => deal.month < month);
       const sales = ofSize.slice(earlier.length);
       trial.sales += sales.length;
@@ -71,8 +68,7 @@ export function* tryMonth(
 }
 
 export function scorePrices(trials: PriceTrial[]): PriceAccuracy {
-  const total = (count: (trial: PriceTrial) => number) =>
-    trials.reduce((sum, trial) => sum + count(trial), 0);
+  const total = (count: (trial: PriceTrial) => number) => sum(trials, count);
   const scored = total(({ errors }) => errors.marketPrice.length);
   return {
     sales: total(({ sales }) => sales),

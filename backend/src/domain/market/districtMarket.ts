@@ -2,10 +2,10 @@ import { group, quantile, sum } from 'd3-array';
 import { isPricedByArea } from '@apt/contract/sizes';
 import type { PropertyType } from '@apt/contract/vocabulary';
 import { changeTo, curveThrough, valueAt, type Curve, type IndexPoint } from './curve';
-import { setsPriceLevel, type LiveDeal } from './deals';
+import { during, type LiveDeal } from './deals';
 import { closePairs, fitFloorEffects, measureNoise } from './floors';
 import { fitDistrictCurve, fitDongCurve } from './priceIndex';
-import { monthsWithMarks, priceLinks } from './priceLinks';
+import { monthsWithMarks, priceLinks, type PriceLinks } from './priceLinks';
 import type { Steps } from './steps';
 import { toEstimate, Valuation } from './valuation';
 import type { ErrorQuantiles, PriceBelief, PriceEstimate, PriceModel } from './valuation';
@@ -61,21 +61,20 @@ export function* fitMarketIndex(
   properties: PropertyHistory[],
   coveredMonths: number[],
 ): Steps<MarketIndex> {
-  const sinceMonth = coveredMonths.at(-1)! - FLOOR_MONTHS;
-  const pairs = properties.flatMap(({ deals }) => closePairs(deals.filter(setsPriceLevel), sinceMonth));
+  const lastMonth = coveredMonths.at(-1)!;
+  const dealsOf = (some: PropertyHistory[]) => some.map(({ deals }) => deals);
+  const pairs = closePairs(dealsOf(properties), lastMonth - FLOOR_MONTHS);
+  yield;
   const floorEffects = fitFloorEffects(pairs);
   const noise = measureNoise(pairs, floorEffects, usualNoise(type));
-  const markedMonths = monthsWithMarks(properties.map(({ deals }) => deals));
+  const hasMarks = monthsWithMarks(dealsOf(properties), lastMonth);
 
-  const linksByDong = new Map<string, ReturnType<typeof priceLinks>>();
+  const linksByDong = new Map<string, PriceLinks>();
   for (const [dong, members] of group(properties, ({ regionCode }) => regionCode)) {
     yield;
-    linksByDong.set(
-      dong,
-      members.flatMap(({ deals }) => priceLinks(deals, markedMonths, noise)),
-    );
+    linksByDong.set(dong, priceLinks(dealsOf(members), hasMarks, noise));
   }
-  const district = fitDistrictCurve([...linksByDong.values()].flat());
+  const district = yield* fitDistrictCurve([...linksByDong.values()]);
 
   const toPoints = (curve: Curve): IndexPoint[] =>
     coveredMonths
@@ -102,7 +101,7 @@ export const historiesUpTo = <History extends PropertyHistory>(
   month: number,
 ): History[] =>
   properties
-    .map((property) => ({ ...property, deals: property.deals.filter((deal) => deal.month <= month) }))
+    .map((property) => ({ ...property, deals: during(property.deals, Infinity, month) }))
     .filter(({ deals }) => deals.length > 0);
 
 /** Prices every size as of the last covered month, from the deals up to then. */

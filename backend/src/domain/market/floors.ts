@@ -1,8 +1,7 @@
-import { group, max, pairs } from 'd3-array';
-import type { LiveDeal } from './deals';
+import { setsPriceLevel, type LiveDeal } from './deals';
 import { clamp, middleOf } from './numbers';
 
-export const FLOOR_BANDS = [
+const FLOOR_BANDS = [
   'unknown',
   'basement',
   'walkUpGround',
@@ -45,7 +44,7 @@ function bandOf(floor: number | null, top: number): number {
 
 /** Gives the band of each of a property's deals. Its highest traded floor stands for its height. */
 export function floorBanding(deals: LiveDeal[]): (deal: LiveDeal) => number {
-  const top = max(deals, ({ floor }) => floor) ?? 0;
+  const top = deals.reduce((highest, { floor }) => Math.max(highest, floor ?? 0), 0);
   return ({ floor }) => bandOf(floor, top);
 }
 
@@ -56,19 +55,21 @@ export interface ClosePair {
   change: number;
 }
 
-export function closePairs(deals: LiveDeal[], sinceMonth: number): ClosePair[] {
-  const band = floorBanding(deals);
-  const recent = deals.filter(({ month }) => month >= sinceMonth);
-  return [...group(recent, ({ size }) => size).values()].flatMap((ofSize) =>
-    pairs(ofSize)
+export function closePairs(dealsByProperty: LiveDeal[][], sinceMonth: number): ClosePair[] {
+  const found: ClosePair[] = [];
+  for (const deals of dealsByProperty) {
+    const band = floorBanding(deals);
+    const latest = new Map<number, LiveDeal>();
+    for (const to of deals) {
+      if (to.month < sinceMonth || !setsPriceLevel(to)) continue;
+      const from = latest.get(to.size);
+      latest.set(to.size, to);
       // Deals of one day are often one bulk sale at one price.
-      .filter(([from, to]) => to.day > from.day && to.day - from.day <= CLOSE_DAYS)
-      .map(([from, to]) => ({
-        fromBand: band(from),
-        toBand: band(to),
-        change: Math.log(to.price / from.price),
-      })),
-  );
+      if (!from || to.day === from.day || to.day - from.day > CLOSE_DAYS) continue;
+      found.push({ fromBand: band(from), toBand: band(to), change: Math.log(to.price / from.price) });
+    }
+  }
+  return found;
 }
 
 const unexplained = ({ fromBand, toBand, change }: ClosePair, effects: FloorEffects): number =>

@@ -1,9 +1,22 @@
 export const clamp = (value: number, low: number, high: number): number =>
   Math.max(low, Math.min(high, value));
 
-/** The median of one or more numbers. It is called a million times a refresh, mostly for one or two. */
+const SHORT_LIST = 48;
+
+/** Most lists here have a few numbers, for which a library's sort spends longer starting than sorting. */
+function sortShort(values: number[]): number[] {
+  for (let next = 1; next < values.length; next++) {
+    const value = values[next]!;
+    let at = next;
+    for (; at > 0 && values[at - 1]! > value; at--) values[at] = values[at - 1]!;
+    values[at] = value;
+  }
+  return values;
+}
+
+/** The median of one or more numbers, which it may reorder. It is called a million times a refresh. */
 export function middleOf(values: number[]): number {
-  const sorted = values.length > 2 ? new Float64Array(values).sort() : values;
+  const sorted = values.length > SHORT_LIST ? new Float64Array(values).sort() : sortShort(values);
   return (sorted[(sorted.length - 1) >> 1]! + sorted[sorted.length >> 1]!) / 2;
 }
 

@@ -1,48 +1,59 @@
-import { max, min, sort } from 'd3-array';
+import { max, sort } from 'd3-array';
 import { valueAt, type Curve, type IndexPoint } from './curve';
-import { CurveFit, type MonthSpan, type Smoothing } from './curveFit';
-import type { PriceLink } from './priceLinks';
+import { CurveFit, type Smoothing } from './curveFit';
+import type { PriceLinks } from './priceLinks';
+import type { Steps } from './steps';
 
+const ROUGH_SMOOTHING: Smoothing = { monthsPerKnot: 3, usualStep: 0.09, usualBend: 0.03 };
 const DISTRICT_SMOOTHING: Smoothing = { monthsPerKnot: 1, usualStep: 0.03, usualBend: 0.01 };
 const DONG_SMOOTHING: Smoothing = { monthsPerKnot: 6, usualStep: 0.008, usualBend: 0.015 };
 /** A link this many standard deviations from the fit counts half. */
 const OUTLIER_DEVIATIONS = 3;
 const MARKET_VARIANCE_PER_MONTH = 0.04 ** 2;
 
-const changeOver = (curve: Curve, { from, to }: PriceLink): number =>
-  valueAt(curve, to) - valueAt(curve, from);
 const robustWeight = (miss: number, variance: number): number =>
   1 / (variance + (miss / OUTLIER_DEVIATIONS) ** 2);
 
 /** A district's log price level by month. Null when no size has traded in two months. */
-export function fitDistrictCurve(links: PriceLink[]): Curve | null {
-  if (links.length === 0) return null;
-  const span = { first: min(links, ({ from }) => from)!, last: max(links, ({ to }) => to)! };
+export function* fitDistrictCurve(linksByDong: PriceLinks[]): Steps<Curve | null> {
+  const span = {
+    first: Math.min(...linksByDong.map((links) => links.span.first)),
+    last: Math.max(...linksByDong.map((links) => links.span.last)),
+  };
+  if (span.first > span.last) return null;
 
   // The first fit doubts only what no market could do, so that one wild deal in a thin month cannot bend it.
   const first = new CurveFit(span);
-  for (const { from, to, change, variance } of links) {
-    const plausible = variance + MARKET_VARIANCE_PER_MONTH * (to - from);
-    first.observe(from, to, change, (robustWeight(change, plausible) * plausible) / variance);
+  for (const links of linksByDong) {
+    links.forEach((from, to, change, variance) => {
+      const plausible = variance + MARKET_VARIANCE_PER_MONTH * (to - from);
+      first.observe(from, to, change, (robustWeight(change, plausible) * plausible) / variance);
+    });
   }
-  const rough = first.solve({ ...DISTRICT_SMOOTHING, monthsPerKnot: 3, usualStep: 0.09, usualBend: 0.03 });
+  const rough = first.solve(ROUGH_SMOOTHING);
+  yield;
 
   const second = new CurveFit(span);
-  for (const link of links) {
-    const weight = robustWeight(link.change - changeOver(rough, link), link.variance);
-    second.observe(link.from, link.to, link.change, weight);
+  for (const links of linksByDong) {
+    links.forEach((from, to, change, variance) =>
+      second.observe(
+        from,
+        to,
+        change,
+        robustWeight(change - valueAt(rough, to) + valueAt(rough, from), variance),
+      ),
+    );
   }
   return second.solve(DISTRICT_SMOOTHING);
 }
 
 /** The district's curve plus a slow departure from it, which thin evidence shrinks to nothing. */
-export function fitDongCurve(links: PriceLink[], district: Curve): Curve {
-  const span: MonthSpan = { first: district.first, last: district.first + district.values.length - 1 };
-  const fit = new CurveFit(span);
-  for (const link of links) {
-    const departure = link.change - changeOver(district, link);
-    fit.observe(link.from, link.to, departure, robustWeight(departure, link.variance));
-  }
+export function fitDongCurve(links: PriceLinks, district: Curve): Curve {
+  const fit = new CurveFit({ first: district.first, last: district.first + district.values.length - 1 });
+  links.forEach((from, to, change, variance) => {
+    const departure = change - valueAt(district, to) + valueAt(district, from);
+    fit.observe(from, to, departure, robustWeight(departure, variance));
+  });
   const { values } = fit.solve(DONG_SMOOTHING);
   return { first: district.first, values: values.map((value, step) => value + district.values[step]!) };
 }

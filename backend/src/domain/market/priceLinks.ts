@@ -1,13 +1,22 @@
-import { group } from 'd3-array';
-import { isWholeDeal, type LiveDeal } from './deals';
+import { bySize, isWholeDeal, type LiveDeal } from './deals';
 import { middleOf } from './numbers';
 
-/** The change in one size's log price between two months in which it traded. */
-export interface PriceLink {
-  from: number;
-  to: number;
-  change: number;
-  variance: number;
+/** Changes in a size's log price between two months in which it traded. There are millions, so none is an object. */
+export class PriceLinks {
+  readonly span = { first: Infinity, last: -Infinity };
+  private readonly numbers: number[] = [];
+
+  add(from: number, to: number, change: number, variance: number): void {
+    this.numbers.push(from, to, change, variance);
+    this.span.first = Math.min(this.span.first, from);
+    this.span.last = Math.max(this.span.last, to);
+  }
+
+  forEach(visit: PriceLinks['add']): void {
+    const { numbers } = this;
+    for (let at = 0; at < numbers.length; at += 4)
+      visit(numbers[at]!, numbers[at + 1]!, numbers[at + 2]!, numbers[at + 3]!);
+  }
 }
 
 interface Level {
@@ -28,20 +37,19 @@ const OWN_DRIFT_PER_MONTH = 0.011 ** 2;
 const SHARED_NOISE = 0.5;
 
 /** The months whose source marked direct deals or renewals. A stray entry by hand does not make one. */
-export function monthsWithMarks(dealsByProperty: LiveDeal[][]): Set<number> {
-  const excess = new Map<number, { marks: number }>();
+export function monthsWithMarks(
+  dealsByProperty: LiveDeal[][],
+  lastMonth: number,
+): (month: number) => boolean {
+  const excess = new Float64Array(lastMonth + 1);
   for (const deals of dealsByProperty) {
-    for (const { month, offMarket } of deals) {
-      let tally = excess.get(month);
-      if (!tally) excess.set(month, (tally = { marks: 0 }));
-      tally.marks += (offMarket === null ? 0 : 1) - MARKED_SHARE;
-    }
+    for (const { month, offMarket } of deals) excess[month]! += (offMarket === null ? 0 : 1) - MARKED_SHARE;
   }
-  return new Set([...excess].filter(([, { marks }]) => marks > 0).map(([month]) => month));
+  return (month) => excess[month]! > 0;
 }
 
 const levelOf = (deals: LiveDeal[]): Level => ({
-  logPrice: middleOf(deals.map(({ price }) => Math.log(price))),
+  logPrice: Math.log(deals.length === 1 ? deals[0]!.price : middleOf(deals.map(({ price }) => price))),
   deals: deals.length,
 });
 
@@ -66,26 +74,26 @@ function tradedMonths(ofSize: LiveDeal[]): TradedMonth[] {
  * Links each traded month of each size to the one before it, which shows turns, and to one half a year
  * back, which shows slow drift that monthly noise would hide.
  */
-export function priceLinks(deals: LiveDeal[], markedMonths: Set<number>, noise: number): PriceLink[] {
-  const links: PriceLink[] = [];
+export function priceLinks(
+  dealsByProperty: LiveDeal[][],
+  hasMarks: (month: number) => boolean,
+  noise: number,
+): PriceLinks {
+  const links = new PriceLinks();
 
   function link(from: TradedMonth, to: TradedMonth): void {
     // Where only one month has marks, both keep all their rows: like is compared with like.
-    const alike = markedMonths.has(from.month) === markedMonths.has(to.month);
+    const alike = hasMarks(from.month) === hasMarks(to.month);
     const before = alike ? from.onMarket : from.all;
     const after = alike ? to.onMarket : to.all;
     if (!before || !after) return;
-    links.push({
-      from: from.month,
-      to: to.month,
-      change: after.logPrice - before.logPrice,
-      variance:
-        noise ** 2 * (1 / before.deals + 1 / after.deals + SHARED_NOISE) +
-        OWN_DRIFT_PER_MONTH * (to.month - from.month),
-    });
+    const variance =
+      noise ** 2 * (1 / before.deals + 1 / after.deals + SHARED_NOISE) +
+      OWN_DRIFT_PER_MONTH * (to.month - from.month);
+    links.add(from.month, to.month, after.logPrice - before.logPrice, variance);
   }
 
-  for (const ofSize of group(deals.filter(isWholeDeal), ({ size }) => size).values()) {
+  for (const ofSize of dealsByProperty.flatMap((deals) => [...bySize(deals, isWholeDeal).values()])) {
     const months = tradedMonths(ofSize);
     for (let position = 1, far = -1; position < months.length; position++) {
       const current = months[position]!;

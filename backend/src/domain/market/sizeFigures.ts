@@ -1,7 +1,15 @@
-import { greatest, group, sort } from 'd3-array';
+import { greatest, sort } from 'd3-array';
 import { fromDayNumber, fromMonthNumber } from '@apt/contract/dates';
 import { changePct, leaseRatio } from '@apt/contract/ratios';
-import { isWholeDeal, setsPriceLevel, type DealsByKind, type LiveDeal, type PricedKind } from './deals';
+import {
+  bySize,
+  during,
+  isWholeDeal,
+  setsPriceLevel,
+  type DealsByKind,
+  type LiveDeal,
+  type PricedKind,
+} from './deals';
 import type { DistrictMarket } from './districtMarket';
 import { roundPrice } from './numbers';
 import { EVIDENCE_MONTHS } from './valuation';
@@ -43,14 +51,8 @@ export type Markets = Partial<Record<PricedKind, DistrictMarket>>;
 const priceOf = (deal?: LiveDeal): number | null => (deal ? roundPrice(deal.price) : null);
 const dateOf = (deal?: LiveDeal): string | null => (deal ? fromDayNumber(deal.day) : null);
 
-export const supportsRatio = (ofSize: LiveDeal[], asOf: number): boolean => {
-  let found = 0;
-  for (let at = ofSize.length - 1; at >= 0 && ofSize[at]!.month > asOf - EVIDENCE_MONTHS; at--) {
-    if (ofSize[at]!.month <= asOf && setsPriceLevel(ofSize[at]!) && ++found === DEALS_FOR_A_RATIO)
-      return true;
-  }
-  return false;
-};
+const supportsRatio = (ofSize: LiveDeal[], asOf: number): boolean =>
+  during(ofSize, EVIDENCE_MONTHS, asOf).filter(setsPriceLevel).length >= DEALS_FOR_A_RATIO;
 
 function figuresOf(
   propertyId: number,
@@ -110,7 +112,6 @@ export function sizeFiguresOf(
   markets: Markets,
   asOf: number,
 ): SizeFigures[] {
-  const bySize = (ofKind: LiveDeal[]) => group(ofKind, ({ size }) => size);
   const [sales, leases, rents] = [bySize(deals.sale), bySize(deals.lease), bySize(deals.monthly)];
   const figures = sort(new Set([...sales.keys(), ...leases.keys(), ...rents.keys()])).map((size) => {
     const ofSize = {

@@ -1,6 +1,6 @@
-import { group, sort } from 'd3-array';
+import { sort } from 'd3-array';
 import { valueAt, type Curve } from './curve';
-import { setsPriceLevel, type LiveDeal } from './deals';
+import { bySize, setsPriceLevel, type LiveDeal } from './deals';
 import { floorBanding, type FloorEffects } from './floors';
 import { LevelFilter } from './levelFilter';
 import { middleOf, roundEstimate } from './numbers';
@@ -9,6 +9,7 @@ import { middleOf, roundEstimate } from './numbers';
 export const EVIDENCE_MONTHS = 96;
 /** The filter's cost grows with the square of its sizes, so a mall with hundreds is split by area. */
 const MOST_SIBLINGS = 32;
+const DEALS_FOR_TYPICAL_FLOOR = 40;
 const BUSY_DAYS_BETWEEN_DEALS = 18;
 const FIRST_DAYS_BETWEEN_DEALS = 120;
 /** The filter's noise has heavy tails, so its core is narrower than the measured deviation. */
@@ -78,13 +79,18 @@ export class Valuation {
   ) {
     this.deals = deals.filter(setsPriceLevel);
     this.bandOf = floorBanding(this.deals);
-    const bySize = group(this.deals, ({ size }) => size);
-    const sizes = sort(bySize.keys());
+    const dealsBySize = bySize(this.deals);
+    const sizes = sort(dealsBySize.keys());
     for (let start = 0; start < sizes.length; start += MOST_SIBLINGS) {
       const siblings = sizes.slice(start, start + MOST_SIBLINGS);
       const filter = new LevelFilter(siblings, model.noise);
       siblings.forEach((size, slot) => {
-        const typicalFloorEffect = middleOf(bySize.get(size)!.map((deal) => this.floorEffect(deal)));
+        const typicalFloorEffect = middleOf(
+          dealsBySize
+            .get(size)!
+            .slice(-DEALS_FOR_TYPICAL_FLOOR)
+            .map((deal) => this.floorEffect(deal)),
+        );
         this.sizes.set(size, { filter, slot, typicalFloorEffect, lastMonth: -1 });
       });
     }
