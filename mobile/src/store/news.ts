@@ -1,16 +1,13 @@
-import type { NewsPlace, NewsStory } from '@apt/contract/api/news';
+import type { NewsStory } from '@apt/contract/api/news';
 import { createDeviceStore } from './deviceStore';
-
-export type FollowedRegion = Pick<NewsPlace, 'code' | 'name' | 'nameEn'>;
 
 export const MAX_SAVED_STORIES = 500;
 export const MAX_FOLLOWED_REGIONS = 30;
 const READ_MARKS_KEPT = 1000;
 
-// Articles are known by their address, since the demo and the real database give out the same ids.
 export const useReadMarks = createDeviceStore('news-read', { urls: {} as Record<string, true> });
 export const useSavedStories = createDeviceStore('news-saved', { stories: [] as NewsStory[] });
-export const useFollowedRegions = createDeviceStore('news-areas', { regions: [] as FollowedRegion[] });
+export const useFollowedRegions = createDeviceStore('news-areas', { codes: [] as string[] });
 
 export const markRead = (url: string): void =>
   void useReadMarks.setState(({ urls }) => ({
@@ -37,12 +34,8 @@ export const unsaveStory = (story: NewsStory): void =>
     stories: stories.filter(({ url }) => url !== story.url),
   }));
 
-export const unfollowRegion = (code: string): void =>
-  void useFollowedRegions.setState(({ regions }) => ({
-    regions: regions.filter((region) => region.code !== code),
-  }));
+export const followRegion = (code: string): void =>
+  void useFollowedRegions.setState(({ codes }) => ({ codes: [...new Set([...codes, code])] }));
 
-export function followRegion({ code, name, nameEn }: FollowedRegion): void {
-  unfollowRegion(code);
-  useFollowedRegions.setState(({ regions }) => ({ regions: [...regions, { code, name, nameEn }] }));
-}
+export const unfollowRegion = (code: string): void =>
+  void useFollowedRegions.setState(({ codes }) => ({ codes: codes.filter((other) => other !== code) }));

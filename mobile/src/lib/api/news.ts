@@ -17,16 +17,17 @@ const NO_MARKS: NewsMark[] = [];
 /** While it is on screen the list changes only when the reader asks, so that it never moves under them. */
 export function useNewsFeed(filter: NewsFilterInput) {
   const client = useQueryClient();
-  const options = pagedQuery(listNews, { query: { ...filter, ...PAGE } });
-  const query = useInfiniteQuery({
-    ...options,
+  const options = {
+    ...pagedQuery(listNews, { query: { ...filter, ...PAGE } }),
     ...(!filter.q && KEEP_OFFLINE),
-    refetchOnWindowFocus: false,
-    refetchOnReconnect: false,
-  });
-  // Only the first page is read again, and the old ones stay if that fails.
-  const refresh = () =>
-    client.prefetchInfiniteQuery({ ...options, ...(!filter.q && KEEP_OFFLINE), pages: 1, staleTime: 0 });
+  };
+  const query = useInfiniteQuery({ ...options, refetchOnWindowFocus: false, refetchOnReconnect: false });
+
+  /** Reads only the first page again. The old pages stay if that fails. */
+  async function refresh(): Promise<void> {
+    await client.cancelQueries({ queryKey: options.queryKey, exact: true });
+    await client.prefetchInfiniteQuery({ ...options, pages: 1, staleTime: 0 });
+  }
   return { query, refresh };
 }
 
@@ -35,6 +36,7 @@ export function useNewStoryCount(filter: NewsFilterInput, latestId: string | und
   const { data } = useQuery({
     ...endpointQuery(listNews, { query: { ...filter, after: latestId, limit: 1 } }),
     enabled: watching && latestId !== undefined,
+    meta: { silent: true },
     staleTime: 0,
     refetchInterval: NEW_STORY_CHECK_MS,
   });

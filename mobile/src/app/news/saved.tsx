@@ -1,0 +1,1 @@
+export { SavedNewsScreen as default } from '@/screens/news/SavedNewsScreen';
