@@ -1,3 +1,4 @@
+import { group } from 'd3-array';
 import { decodeBuffer } from 'encoding-sniffer';
 import { parseFeed, type AnyFeed } from 'feedsmith';
 import type { FeedItem } from '../../domain/news/article';
@@ -63,5 +64,7 @@ export function readFeedItems(xml: string): FeedItem[] {
   if (!/<\/(rss|(\w+:)?feed|rdf:RDF)\s*>/i.test(xml)) throw refusedFile('The feed is cut off before its end');
   const items = itemsOf(parse(xml));
   if (items.length > maxItems) throw new Refusal('too_large', `The feed has more than ${maxItems} items`);
-  return items;
+  // An id that several items share identifies none of them.
+  const byGuid = group(items, ({ guid }) => guid);
+  return items.map((item) => (byGuid.get(item.guid)!.length > 1 ? { ...item, guid: undefined } : item));
 }

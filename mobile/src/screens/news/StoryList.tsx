@@ -1,6 +1,6 @@
 import { addDays, koreanDate } from '@apt/contract/dates';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, type Ref } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, type ComponentProps } from 'react';
 import { useMinute } from '@/components/news/clock';
 import { Text, useBottomClearance } from '@/components/ui';
 import { useFormat } from '@/i18n/format';
@@ -26,7 +26,7 @@ function Heading({ day }: { day: string | null }) {
 const keyOf = ({ key }: FeedRow) => key;
 const kindOf = ({ kind }: FeedRow) => kind;
 
-export function StoryList(props: Omit<FlashListProps<FeedRow>, 'renderItem'> & { ref?: Ref<StoryListRef> }) {
+export function StoryList(props: Omit<ComponentProps<typeof FlashList<FeedRow>>, 'renderItem'>) {
   const { sheet, show } = useStorySheet();
   const renderRow = useCallback(
     ({ item: row }: { item: FeedRow }) =>
