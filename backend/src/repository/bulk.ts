@@ -35,12 +35,25 @@ export async function insertAll<Table extends PgTable>(
   db: Db,
   table: Table,
   rows: readonly Table['$inferInsert'][],
+  onConflict: SQL = sql``,
 ): Promise<void> {
   const fields = fieldsOf(rows);
   const columns = columnList(fields);
   for (const batch of inBatches(rows)) {
     await db.execute(
-      sql`insert into ${table} (${columns}) select ${columns} from ${rowsAs(table, fields, batch)}`,
+      sql`insert into ${table} (${columns}) select ${columns} from ${rowsAs(table, fields, batch)} ${onConflict}`,
     );
   }
+}
+
+/** As `insertAll`, replacing the rows that have the same key. */
+export function upsertAll<Table extends PgTable>(
+  db: Db,
+  table: Table,
+  key: (keyof Table['$inferInsert'] & string)[],
+  rows: readonly Table['$inferInsert'][],
+): Promise<void> {
+  const fields = fieldsOf(rows);
+  const replace = sql`(${columnList(fields)}) = row(${columnList(fields, 'excluded.')})`;
+  return insertAll(db, table, rows, sql`on conflict (${columnList(key)}) do update set ${replace}`);
 }

@@ -1,6 +1,15 @@
 import { group } from 'd3-array';
-import { isReformed, reformedCodes } from './reforms';
-import { districtCodeOf, levelOf, parentCodeOf, provinceCodeOf, toRegionCode, type Region } from './region';
+import { refusedFile } from '../refusal';
+import { isMerger, isReformed, reformedCodes } from './reforms';
+import {
+  districtCodeOf,
+  levelOf,
+  parentCodeOf,
+  provinceCodeOf,
+  toRegionCode,
+  type Region,
+  type RegionNames,
+} from './region';
 
 export interface Address {
   /** The smallest of today's regions that the text settles on. */
@@ -91,6 +100,50 @@ export class RegionDirectory {
       found = { region, village, rest: words.slice(village ? 1 : 0).join(' ') };
     }
     return found;
+  }
+
+  /** For a row of a file, which is rejected unless its address reaches a dong. */
+  dongOrRefuse(text: string, within?: string): Address {
+    let address = this.readAddress(text, within);
+    // A complex on a border can be reported under one district with a dong of the next.
+    if (address?.region.level === 'district')
+      address = this.readAddress(address.rest, provinceCodeOf(address.region.code));
+    else if (!address && within) address = this.readAddress(text, provinceCodeOf(within));
+    if (address?.region.level === 'dong') return address;
+    const given = [within, text.trim()].filter(Boolean).join(' ');
+    throw refusedFile(given ? `"${given}" is not a known legal dong (법정동)` : 'has no region');
+  }
+
+  /** Of a region that something is filed under, even a retired one. If it was removed, those of its parent. */
+  namesOf(code: string): RegionNames {
+    return this.stored.get(code) ?? (code ? this.namesOf(parentCodeOf(code)) : { name: '', fullName: '' });
+  }
+
+  /** Today's districts that lie wholly within a province and district, named as in any year. Left out means all. */
+  districtsWithin(province?: string, district?: string): Region[] {
+    if (!province) return district ? [] : this.all.filter(({ level }) => level === 'district');
+    const provinces = this.named(province).filter(({ level }) => level === 'province');
+    const scope = provinces.flatMap(({ code }) => this.scopeOf(code));
+    const named = district
+      ? this.named(district.replaceAll(' ', '')).filter(({ code }) => scope.includes(parentCodeOf(code)))
+      : provinces;
+    const codes = distinct(named.flatMap(({ code }) => this.codesOnGroundOf(code)));
+    return codes.flatMap((code) =>
+      levelOf(code) === 'province' ? this.children(code) : this.stored.get(code)!,
+    );
+  }
+
+  /** As `successors`, but never reaching beyond the old ground: 광주 is five districts of today's larger province. */
+  codesOnGroundOf(code: string): string[] {
+    const successors = this.successors(code).map((successor) => successor.code);
+    if (!successors.some((successor) => successor !== code && isMerger(successor))) return successors;
+    const parts = [...this.stored.keys()].filter(
+      (part) => levelOf(part) === 'district' && parentCodeOf(part) === code,
+    );
+    return distinct([
+      ...successors.filter((successor) => !isMerger(successor)),
+      ...parts.flatMap((part) => this.codesOnGroundOf(part)),
+    ]);
   }
 
   private named(spelling: string): Region[] {

@@ -87,4 +87,7 @@ export function reformedCodes(code: string): string[] {
   return districts.map((district) => district + code.slice(5));
 }
 
+/** Made from more than one earlier region. */
+export const isMerger = (code: string): boolean => code === '12' || code === '28125';
+
 export const isReformed = (code: string): boolean => reformedCodes(code)[0] !== code;

@@ -13,6 +13,8 @@ export interface Region {
   retired: boolean;
 }
 
+export type RegionNames = Pick<Region, 'name' | 'fullName'>;
+
 export const provinceCodeOf = (code: string): string => code.slice(0, 2);
 export const districtCodeOf = (code: string): string => code.slice(0, 5);
 

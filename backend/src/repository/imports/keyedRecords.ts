@@ -64,7 +64,8 @@ async function handOverToLaterImports(tx: Db, importId: number): Promise<void> {
     delete from ${recordChanges} where id in (select id from superseded)`);
 }
 
-export async function restoreRecords(tx: Db, importId: number): Promise<void> {
+/** True if there was anything to restore. */
+export async function restoreRecords(tx: Db, importId: number): Promise<boolean> {
   await handOverToLaterImports(tx, importId);
   const ofImport = eq(recordChanges.importId, importId);
   const keyColumns = sql<string[]>`array(select jsonb_object_keys(record_changes.key))`;
@@ -89,4 +90,5 @@ export async function restoreRecords(tx: Db, importId: number): Promise<void> {
     );
   }
   await tx.delete(recordChanges).where(ofImport);
+  return groups.length > 0;
 }

@@ -13,6 +13,8 @@ export const properties = pgTable(
     districtCode: text().notNull(),
     /** The lot address: `서울특별시 강남구 대치동 316`. */
     address: text().notNull(),
+    /** The 리 of a rural address, within which lots are numbered. */
+    village: text(),
     lot: text(),
     roadAddress: text(),
     /** Not one place: the deals with a masked lot in this dong, of one use. */

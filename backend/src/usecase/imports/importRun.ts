@@ -25,6 +25,8 @@ export class ImportRun {
   constructor(
     readonly services: Services,
     readonly id: number,
+    /** The file's name. */
+    readonly name: string,
     readonly topic: DataTopic,
     /** Given by the operator. An importer that works it out from the file sets it. */
     public asOf: string | null,

@@ -10,6 +10,7 @@ import {
   updateImport,
 } from '../../repository/imports/importLog';
 import { noteChanges } from '../../repository/system';
+import { analyzeGrownTables } from '../../repository/upkeep';
 import type { Services } from '../services';
 import { importersOf, type Importer, type Publish } from './importer';
 import { ImportRun } from './importRun';
@@ -49,7 +50,13 @@ export function runImport(
   return services.withLock(IMPORT_LOCK, async () => {
     await discardUnfinishedImports(services);
     services.versions.recheck();
-    const run = new ImportRun(services, await beginImport(services.db, name, kind), topic, asOf ?? null);
+    const run = new ImportRun(
+      services,
+      await beginImport(services.db, name, kind),
+      name,
+      topic,
+      asOf ?? null,
+    );
     try {
       const publish = await load(run);
       await services.db.transaction(async (tx) => {
@@ -61,6 +68,7 @@ export function runImport(
       throw error;
     }
     services.versions.recheck();
+    await analyzeGrownTables(services.db);
     return { id: String(run.id), name, kind, ...run.tally };
   });
 }

@@ -2,6 +2,7 @@ import { found, Refusal } from '../../domain/refusal';
 import { findImport, updateImport } from '../../repository/imports/importLog';
 import { restoreRecords } from '../../repository/imports/keyedRecords';
 import { noteChanges } from '../../repository/system';
+import { retractImport } from '../deals/ledger/retractImport';
 import { refreshFigures } from '../figures/refreshFigures';
 import type { Services } from '../services';
 import { importersOf } from './importer';
@@ -17,11 +18,12 @@ export async function undoImport(services: Services, id: number): Promise<void> 
       'kind of import',
     );
 
+    const retract = await retractImport(services, id);
     const takeBack = await importer.undo?.(services, id);
     await services.db.transaction(async (tx) => {
       await updateImport(tx, id, { status: 'undone' });
-      await restoreRecords(tx, id);
-      await noteChanges(tx, takeBack ? await takeBack(tx) : [{ topic: importer.topic }]);
+      const restored = (await restoreRecords(tx, id)) ? [{ topic: importer.topic }] : [];
+      await noteChanges(tx, [...(takeBack ? await takeBack(tx) : restored), ...(await retract(tx))]);
     });
   });
   await refreshFigures(services);

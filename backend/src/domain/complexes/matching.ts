@@ -1,0 +1,68 @@
+import { anyPair, Clusters, inFixedOrder, type Cluster } from './clusters';
+import { ComplexIndex } from './complexIndex';
+import { agreementsWith, canBeNamesakes, nameKeyOf, narrow } from './likeness';
+import { joinRenames } from './renames';
+import { areRivals } from './rivals';
+import type { Sighting } from './sighting';
+
+/** Each namesake is compared with this many others at most. */
+const MOST_NAMESAKES = 200;
+
+function joinAll(
+  clusters: Clusters,
+  keyOf: (sighting: Sighting) => string | number | null | undefined,
+): void {
+  for (const sightings of clusters.sharing((sighting) =>
+    keyOf(sighting) ? [String(keyOf(sighting))] : [],
+  )) {
+    const [first, ...others] = clusters.holding(sightings);
+    for (const other of others) clusters.join(first!, other);
+  }
+}
+
+function joinNamesakes(
+  clusters: Clusters,
+  namesakes: Sighting[],
+  agree: (a: Sighting, b: Sighting) => boolean,
+): void {
+  const placed: Cluster[] = [];
+  for (const cluster of inFixedOrder(clusters.holding(namesakes))) {
+    const possible = placed.filter(
+      (other) =>
+        anyPair(cluster, other, (a, b) => agree(a, b) && canBeNamesakes(a, b)) && !areRivals(cluster, other),
+    );
+    const [best, ...equals] = narrow<Cluster>(possible, ...agreementsWith(cluster));
+    if (best && equals.length === 0) clusters.join(best, cluster);
+    else if (placed.length < MOST_NAMESAKES) placed.push(cluster);
+  }
+}
+
+function match(sightings: Sighting[]): Cluster[] {
+  const clusters = new Clusters(sightings.map((sighting) => [sighting]));
+  joinAll(clusters, ({ merge }) => merge?.into);
+  joinAll(clusters, ({ aptSeq }) => aptSeq);
+  for (const namesakes of clusters.sharing((sighting) => [nameKeyOf(sighting)])) {
+    joinNamesakes(clusters, namesakes, (a, b) => a.lot === b.lot && a.yearBuilt === b.yearBuilt);
+    joinNamesakes(clusters, namesakes, (a, b) => a.lot === b.lot && a.lot !== null);
+    joinNamesakes(clusters, namesakes, () => true);
+  }
+  joinRenames(clusters);
+  return clusters.all();
+}
+
+/** Sources that divide and spell complexes in their own way. They join a property, and never shape one. */
+const isOutsider = ({ origin }: Sighting): boolean => origin === 'directory' || origin === 'mention';
+
+/** Groups a district's sightings into properties. The groups depend on the sightings alone, not on their order. */
+export function groupIntoProperties(sightings: Sighting[]): Cluster[] {
+  const complexes = match(sightings.filter((sighting) => !isOutsider(sighting)));
+  const outsiders = sightings.filter(isOutsider);
+  if (outsiders.length === 0) return complexes;
+
+  const index = new ComplexIndex(complexes);
+  const homes = outsiders.map((outsider) => index.find(outsider));
+  homes.forEach((home, at) => home?.push(outsiders[at]!));
+  const clusters = new Clusters([...complexes, ...match(outsiders.filter((_, at) => !homes[at]))]);
+  joinAll(clusters, ({ merge }) => merge?.into);
+  return clusters.all();
+}

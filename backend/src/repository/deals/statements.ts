@@ -1,0 +1,61 @@
+import { eq, getTableColumns, notExists } from 'drizzle-orm';
+import { union } from 'drizzle-orm/pg-core';
+import type { Book } from '../../domain/deals/book';
+import type { Sheet } from '../../domain/deals/sheet';
+import type { Statement } from '../../domain/deals/statement';
+import { copyInto, copyLine } from '../../infrastructure/database/copy';
+import type { Db } from '../../infrastructure/database/database';
+import { insertAll } from '../bulk';
+import { complexLists, dealSheets, dealStatements } from '../schema/ledger';
+import { inBook, isAnyOf } from './filters';
+
+export function readStatements(db: Db, book: Book): Promise<Statement[]> {
+  const { districtCode, market, revision, ...fields } = getTableColumns(dealStatements);
+  return db.select(fields).from(dealStatements).where(inBook(dealStatements, book));
+}
+
+/** `sheets` has the JSON of those that are not stored yet, by digest. */
+export async function insertStatements(
+  tx: Db,
+  owner: Book & { revision: number },
+  statements: Statement[],
+  sheets: [string, string][],
+): Promise<void> {
+  await insertAll(
+    tx,
+    dealStatements,
+    statements.map((statement) => ({ ...owner, ...statement })),
+  );
+  if (sheets.length > 0) await copyInto(tx, 'deal_sheets (digest, rows)', sheets.map(copyLine).join(''));
+}
+
+export async function readSheets(db: Db, digests: string[]): Promise<Map<string, Sheet>> {
+  const stored =
+    digests.length > 0 ? await db.select().from(dealSheets).where(isAnyOf(dealSheets.digest, digests)) : [];
+  return new Map(stored.map(({ digest, rows }) => [digest, JSON.parse(rows) as Sheet]));
+}
+
+export async function deleteUnusedSheets(db: Db): Promise<void> {
+  const users = db.select().from(dealStatements).where(eq(dealStatements.digest, dealSheets.digest));
+  await db.delete(dealSheets).where(notExists(users));
+}
+
+export const listBooksWithStatements = (db: Db): Promise<Book[]> =>
+  db
+    .selectDistinct({ districtCode: dealStatements.districtCode, market: dealStatements.market })
+    .from(dealStatements);
+
+export function listBooksOfImport(db: Db, importId: number): Promise<Book[]> {
+  const booksIn = (table: typeof dealStatements | typeof complexLists) =>
+    db
+      .select({ districtCode: table.districtCode, market: table.market })
+      .from(table)
+      .where(eq(table.importId, importId));
+  return union(booksIn(dealStatements), booksIn(complexLists));
+}
+
+export async function deleteTestimony(tx: Db, importId: number): Promise<void> {
+  for (const table of [dealStatements, complexLists])
+    await tx.delete(table).where(eq(table.importId, importId));
+  await deleteUnusedSheets(tx);
+}

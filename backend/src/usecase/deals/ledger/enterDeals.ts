@@ -1,0 +1,104 @@
+import { koreanDate } from '@apt/contract/dates';
+import { groupDigits } from '@apt/contract/money';
+import { group, groups, sum } from 'd3-array';
+import { enrol, witness } from '../../../domain/complexes/sighting';
+import { pageKey } from '../../../domain/deals/book';
+import { appearancesIn, replacePositionsWithIds, rowCountOf, type Sheet } from '../../../domain/deals/sheet';
+import { digestOf, voicesOf, type Statement } from '../../../domain/deals/statement';
+import type { ReportedBook, Testimony } from '../../../domain/deals/testimony';
+import { refusedFile } from '../../../domain/refusal';
+import { insertStatements } from '../../../repository/deals/statements';
+import type { Publish } from '../../imports/importer';
+import type { ImportRun } from '../../imports/importRun';
+import { openBook, type OpenBook } from './openBook';
+import { reviseBook } from './reviseBook';
+import { Revision } from './revision';
+
+type Speaker = Pick<Statement, 'importId' | 'asOf' | 'dating'>;
+export type FullStatement = Omit<Statement, 'digest'> & { sheet: Sheet };
+
+/** Stores statements, and those of their sheets that the book does not have yet. */
+export async function writeStatements(
+  { revision, book, statements: earlier }: OpenBook,
+  full: FullStatement[],
+) {
+  const stored = new Set(earlier.map(({ digest }) => digest));
+  const sheets = new Map<string, Sheet>();
+  const statements: Statement[] = [];
+  for (const [, year] of groups(full, ({ month }) => month.slice(0, 4))) {
+    const unstored: [string, string][] = [];
+    const batch = year.map(({ sheet, ...statement }) => {
+      if (sheet.length === 0) return { ...statement, digest: null };
+      const rows = JSON.stringify(sheet);
+      const digest = digestOf(book, statement, rows);
+      if (!stored.has(digest)) unstored.push([digest, rows]);
+      stored.add(digest);
+      sheets.set(digest, sheet);
+      return { ...statement, digest };
+    });
+    await revision.write((tx) =>
+      insertStatements(tx, { ...book, revision: revision.number }, batch, unstored),
+    );
+    statements.push(...batch);
+  }
+  return { statements, sheets };
+}
+
+/** Gives the number of its rows that newer complete imports overrule. */
+async function enterBook(
+  revision: Revision,
+  { book, descriptions, pages }: ReportedBook,
+  speaker: Speaker,
+): Promise<number> {
+  const before = await openBook(revision, book);
+  const { sightings, ids } = enrol(before.sightings, descriptions);
+  for (const { sheet } of pages) replacePositionsWithIds(sheet, ids);
+  const own = await writeStatements(
+    before,
+    pages.map((page) => ({ ...page, ...speaker })),
+  );
+  const statements = [...before.statements, ...own.statements];
+  await reviseBook(before, {
+    sightings: witness(sightings, speaker.asOf, appearancesIn(pages)),
+    statements,
+    sheets: own.sheets,
+    isImport: true,
+  });
+
+  const byPage = group(statements, pageKey);
+  return sum(own.statements, (statement) => {
+    const isHeard = voicesOf(byPage.get(pageKey(statement))!).some(
+      ({ digest }) => digest === statement.digest,
+    );
+    return isHeard || !statement.digest ? 0 : rowCountOf(own.sheets.get(statement.digest)!);
+  });
+}
+
+/** Enters what an import says in the ledger, as of `run.asOf` or else its latest date, and counts what that changes. */
+export async function enterDeals(
+  run: ImportRun,
+  testimony: Testimony,
+  { isSync = false } = {},
+): Promise<Publish> {
+  const { services, tally } = run;
+  const dating = isSync ? 'sync' : run.asOf ? 'given' : 'inferred';
+  const asOf = (run.asOf ??= testimony.latestDate || null);
+  if (!asOf) return async () => [];
+  // Such an import would overrule every sync until that day.
+  if (asOf > koreanDate(services.now())) throw refusedFile(`The as-of date ${asOf} is in the future`);
+
+  const revision = await Revision.open(services);
+  const overruled: number[] = [];
+  await revision.forEachBook(testimony.books, async (book) => {
+    overruled.push(await enterBook(revision, book, { importId: run.id, asOf, dating }));
+  });
+
+  Object.assign(tally, revision.counts);
+  tally.unchanged = Math.max(0, testimony.rowCount - tally.added - tally.updated);
+  if (sum(overruled) > 0) {
+    tally.notes.push(
+      `${groupDigits(sum(overruled))} rows were overruled by a complete import of ${asOf} or later. If this file is newer, give its date with --as-of.`,
+    );
+  }
+  return revision.publish;
+}
