@@ -42,7 +42,8 @@ function toSizeDetail(size: number, facts: SizeFacts | undefined, extras: Detail
 }
 
 export function toDetail(property: CatalogueEntry, extras: DetailExtras): PropertyDetail {
-  const priced = [...property.sizes, ...extras.announced, ...extras.listings];
+  // The register has every odd unit, which would crowd the sizes that people trade.
+  const priced = [...(property.sizes.length > 0 ? property.sizes : extras.announced), ...extras.listings];
   const sizes = [...new Set(priced.map(({ size }) => size))].sort((a, b) => a - b);
   return {
     ...toSummary(property),

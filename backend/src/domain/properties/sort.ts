@@ -1,15 +1,16 @@
-import type { PropertySort } from '@apt/contract/api/properties';
+import type { Headline, PropertySort } from '@apt/contract/api/properties';
 import { pricePerM2 } from '@apt/contract/sizes';
+import { DEAL_KINDS } from '@apt/contract/vocabulary';
 import { quickselect, range } from 'd3-array';
 import type { Match } from './entry';
 
-type SortKey = (match: Match) => number | string | null | undefined;
+type SortKey = (match: Match, priced: Headline | null) => number | string | null | undefined;
 
 const ORDERS: Record<Exclude<PropertySort, 'relevance'>, [SortKey, 'up' | 'down']> = {
   recentDeal: [({ headline }) => headline?.dealDate, 'down'],
-  lowPrice: [({ headline }) => (headline?.whole ?? headline)?.price, 'up'],
-  highPrice: [({ headline }) => (headline?.whole ?? headline)?.price, 'down'],
-  lowPricePerArea: [({ headline }) => headline && pricePerM2(headline.price, headline.size), 'up'],
+  lowPrice: [(_, priced) => (priced?.whole ?? priced)?.price, 'up'],
+  highPrice: [(_, priced) => (priced?.whole ?? priced)?.price, 'down'],
+  lowPricePerArea: [(_, priced) => priced && pricePerM2(priced.price, priced.size), 'up'],
   yearRise: [({ headline }) => headline?.yearChangePct, 'down'],
   peakFall: [({ headline }) => headline?.fromPeakPct, 'up'],
   leaseRatio: [({ headline }) => headline?.leaseRatio, 'down'],
@@ -21,7 +22,11 @@ const ORDERS: Record<Exclude<PropertySort, 'relevance'>, [SortKey, 'up' | 'down'
 export function sortMatches(matches: Match[], sort: PropertySort, count = matches.length): Match[] {
   if (sort === 'relevance') return matches.slice(0, count);
   const [keyOf, direction] = ORDERS[sort];
-  const keys = matches.map((match) => keyOf(match) ?? null);
+  // A lease that stands in for a missing sale would pass for the cheapest of them.
+  const kind = DEAL_KINDS.find((each) => matches.some(({ headline }) => headline?.kind === each));
+  const keys = matches.map(
+    (match) => keyOf(match, match.headline?.kind === kind ? match.headline : null) ?? null,
+  );
   const sign = direction === 'up' ? 1 : -1;
   function compare(a: number, b: number): number {
     const [first, second] = [keys[a] ?? null, keys[b] ?? null];

@@ -16,7 +16,7 @@ export interface Reading {
 const MOST_WORDS = 12;
 const LONGEST_WORD = 40;
 const REGION_NAME_LENGTHS = [2, 3, 4];
-const HALF_TYPED_APARTMENT = /(?<=..)(아파?[\u110b\u1110\u1111]?|앞|아팥|\u110b)$/;
+const HALF_TYPED_APARTMENT = new RegExp('(?<=.{4}) ?(아팥|아파|앞|아|\u110b|\u11bc)$'.normalize('NFD'));
 
 const patternsOf = (word: string): string[] => word.split('').map(characterPattern);
 
@@ -82,7 +82,7 @@ export function* readingsOf(typed: string): Generator<Reading> {
   if (query === '') return;
   yield wordByWord(query, false);
   yield wordByWord(query, true);
-  if (HALF_TYPED_APARTMENT.test(query))
-    yield wordByWord(query.replace(HALF_TYPED_APARTMENT, '').trim(), false);
+  const beforeApartment = query.normalize('NFD').replace(HALF_TYPED_APARTMENT, '').normalize();
+  if (beforeApartment !== query) yield wordByWord(beforeApartment, false);
   if (query.length > 2) yield abbreviation(query);
 }

@@ -8,7 +8,7 @@ import type { ImportRun } from './importRun';
 export interface TableLayout<Row> {
   fit(source: Source): number;
   /** Gives the records of the good rows. `toRecord` rejects a row by throwing a `Refusal`. */
-  read<Item>(source: Source, run: ImportRun, toRecord: (row: Row) => Item): Promise<Item[]>;
+  read<Item>(source: Source, run: ImportRun, toRecord: (row: Row, line: number) => Item): Promise<Item[]>;
 }
 
 /** A table described by a cell schema for each column, and the other headings that a column goes by. */
@@ -55,7 +55,7 @@ export function tableLayout<Schema extends z.ZodObject<Record<string, z.ZodType>
       for await (const batch of source.rows()) {
         for (const { line, cells } of batch) {
           if (position++ <= index || !cells.some(cleanCell)) continue;
-          records.push(...run.attempt(line, () => toRecord(parseRow(cells))));
+          records.push(...run.attempt(line, () => toRecord(parseRow(cells), line)));
         }
       }
       run.refuseIfNoneOf(records.length);

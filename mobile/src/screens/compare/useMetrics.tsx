@@ -7,6 +7,7 @@ import { useCommonText } from '@/i18n/common';
 import { useCompareText } from '@/i18n/compare';
 import { useDetailText } from '@/i18n/detail';
 import { DASH, useFormat } from '@/i18n/format';
+import { useForecast } from '@/lib/api/forecast';
 import { usePropertySchools } from '@/lib/api/schools';
 import type { Side } from './sides';
 
@@ -20,6 +21,7 @@ export function useMetrics({ property, figures }: Side): Metric[] {
   const format = useFormat();
   const school = usePropertySchools(property.id).data?.middle;
   const { size, peak, latest } = figures ?? {};
+  const score = useForecast(property.id, size).data?.investmentScore;
   const money = (price: number | null = null) => priceText({ price, size }, format);
 
   return [
@@ -38,6 +40,7 @@ export function useMetrics({ property, figures }: Side): Metric[] {
     [detail('leaseRatio'), format.percent(figures?.leaseRatio)],
     [detail('gap'), format.money(figures && saleMinusLease(figures))],
     [detail('announced'), money(figures?.announcedPrice), figures?.announcedYear?.toString()],
+    [t('score'), format.count(score)],
     [t('sales'), format.count(figures?.dealCounts.sale)],
     [t('households'), format.count(property.households)],
     [t('yearBuilt'), property.yearBuilt ?? DASH],
