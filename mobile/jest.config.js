@@ -18,6 +18,7 @@ const onPlatform = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   moduleNameMapper: { '\\.css$': '<rootDir>/test/support/noStyles.js', '^@/(.*)$': '<rootDir>/src/$1' },
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED.join('|')})`,
     '/node_modules/react-native-(reanimated|worklets)/plugin/',

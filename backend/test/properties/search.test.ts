@@ -31,10 +31,8 @@ describe('search by text', () => {
         { name: '래미안별빛아파트', lot: '47' },
         { name: '바다뜰', region: '경상남도 김해시 내동', lot: '1' },
       ]),
-      salesCsv([
-        { name: '옛터빌리지', lot: '77', date: '2015-01-05' },
-        { name: '새터포레', lot: '77', date: '2025-01-05' },
-      ]),
+      salesCsv([{ name: '옛터빌리지', lot: '77', date: '2015-01-05' }]),
+      salesCsv([{ name: '새터포레', lot: '77', date: '2025-01-05' }]),
     ),
   );
 

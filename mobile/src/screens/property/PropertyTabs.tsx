@@ -2,6 +2,7 @@ import type { PropertyDetail, SizeDetail } from '@apt/contract/api/properties';
 import { isPricedByArea } from '@apt/contract/sizes';
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import { ForecastTab } from '@/components/forecast/ForecastTab';
 import { RegistersTab } from '@/components/registers/RegistersTab';
 import { SchoolTab } from '@/components/schools/SchoolTab';
 import { AgeMark, TabStrip } from '@/components/ui';
@@ -73,6 +74,7 @@ export function PropertyTabs({ property, figures, updatedAt }: PropertyTabsProps
       </View>
       <View role="tabpanel" aria-label={t(tab)} className="gap-6 px-5 pb-6 pt-2">
         {tab === 'prices' && <PricesTab property={property} figures={figures} />}
+        {tab === 'forecast' && <ForecastTab propertyId={propertyId} size={size} />}
         {tab === 'school' && <SchoolTab propertyId={propertyId} />}
         {tab === 'registers' && <RegistersTab propertyId={propertyId} />}
       </View>
