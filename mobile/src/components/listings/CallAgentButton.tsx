@@ -1,0 +1,16 @@
+import { WideButton } from '@/components/ui';
+import { useListingText } from '@/i18n/listings';
+import { useListings, type ListingSelection } from '@/lib/api/listings';
+import { itemsOf } from '@/lib/api/queries';
+import { Dialler } from './Dialler';
+
+/** Calls the agent of the lowest listing that has a number. */
+export function CallAgentButton(selection: ListingSelection) {
+  const t = useListingText();
+  const adverts = itemsOf(useListings(selection).data).flatMap((listing) => listing.adverts);
+  return (
+    <Dialler advert={adverts.find(({ phone }) => phone)}>
+      {(call) => <WideButton icon="call" label={t('call')} onPress={call} className="flex-1" />}
+    </Dialler>
+  );
+}
