@@ -1,7 +1,11 @@
 import { salesCsv } from '../backend/test/support/dealFiles';
 import { expect, expectAccessible, test } from './support/test';
 
-test('acceptance check 10: where it cannot dial, the agent’s number is shown to copy', async ({ page, context, demo }) => {
+test('acceptance check 10: where it cannot dial, the agent’s number is shown to copy', async ({
+  page,
+  context,
+  demo,
+}) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   const [{ id }] = (await demo.get('/properties', { type: 'apartment', sort: 'households' })).body.items;
   const [cheapest] = (await demo.get(`/properties/${id}/listings`, { size: '84' })).body.items;

@@ -9,8 +9,15 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn().mockResolvedValue
 
 function pressCall({ permission = 'granted', canDial = true }) {
   jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue(permission);
-  jest.spyOn(Linking, 'openURL').mockClear().mockImplementation(() => (canDial ? Promise.resolve() : Promise.reject(new Error())));
-  renderInApp(<Dialler advert={{ agency: 'Example', phone: '(02) 0000-0001' }}>{(call) => <WideButton label="Call" onPress={call} />}</Dialler>);
+  jest
+    .spyOn(Linking, 'openURL')
+    .mockClear()
+    .mockImplementation(() => (canDial ? Promise.resolve() : Promise.reject(new Error())));
+  renderInApp(
+    <Dialler advert={{ agency: 'Example', phone: '(02) 0000-0001' }}>
+      {(call) => <WideButton label="Call" onPress={call} />}
+    </Dialler>,
+  );
   fireEvent.press(screen.getByRole('button', { name: 'Call' }));
 }
 

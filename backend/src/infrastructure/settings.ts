@@ -50,6 +50,8 @@ const settingsSchema = z.object({
   MOLIT_SERVICE_KEY: z.string().optional(),
   MOLIT_BASE_URL: webAddress.default('https://apis.data.go.kr'),
 
+  LISTING_FEEDS: commaSeparated(webAddress),
+
   NEWS_FEEDS: commaSeparated(webAddress),
 });
 

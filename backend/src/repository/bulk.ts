@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from '../infrastructure/database/database';
@@ -8,6 +8,10 @@ const ROWS_PER_STATEMENT = 5000;
 export function* inBatches<T>(items: readonly T[], size = ROWS_PER_STATEMENT): Generator<T[]> {
   for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
 }
+
+/** Like `inArray`, with one parameter however many the values. */
+export const isAnyOf = (column: Column, values: readonly (string | number)[]): SQL =>
+  sql`${column} = any(${sql.param(values)})`;
 
 export function fieldsOf(rows: readonly object[]): string[] {
   const fields = new Set<string>();

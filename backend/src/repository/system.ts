@@ -1,8 +1,8 @@
-import { inArray, lt, sql } from 'drizzle-orm';
+import { lt, sql } from 'drizzle-orm';
 import type { DataTopic } from '@apt/contract/vocabulary';
 import type { Change } from '../domain/changes';
 import type { Db } from '../infrastructure/database/database';
-import { insertAll } from './bulk';
+import { insertAll, isAnyOf } from './bulk';
 import { dataVersions, jobRuns, pendingRefreshes } from './schema/system';
 
 export async function bumpDataVersions(db: Db, changes: Change[]): Promise<void> {
@@ -30,9 +30,7 @@ export const readPendingChanges = (db: Db): Promise<(Change & { id: number })[]>
   db.select().from(pendingRefreshes);
 
 export async function clearPendingChanges(db: Db, ids: number[]): Promise<void> {
-  await db
-    .delete(pendingRefreshes)
-    .where(inArray(pendingRefreshes.id, sql`(select unnest(${sql.param(ids)}::int[]))`));
+  await db.delete(pendingRefreshes).where(isAnyOf(pendingRefreshes.id, ids));
 }
 
 /** True for just one of the servers that ask for the same run. */

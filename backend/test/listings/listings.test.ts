@@ -11,9 +11,19 @@ const PLACE = { region: '서울특별시 강남구 대치동', name: '가람마�
 let property;
 const imports = [];
 
-const home = (floor, fields = {}) => ({ id: `h${floor}`, ...PLACE, kind: 'sale', areaM2: 84.97, floor, price: 110_000, agency: '가', ...fields });
+const home = (floor, fields = {}) => ({
+  id: `h${floor}`,
+  ...PLACE,
+  kind: 'sale',
+  areaM2: 84.97,
+  floor,
+  price: 110_000,
+  agency: '가',
+  ...fields,
+});
 const homes = (count) => Array.from({ length: count }, (_, index) => home(index + 1));
-const feedText = (day, listings, partner = '알파') => JSON.stringify({ partner, date: `2026-03-${day}`, listings });
+const feedText = (day, listings, partner = '알파') =>
+  JSON.stringify({ partner, date: `2026-03-${day}`, listings });
 
 async function upload(content) {
   const reply = await server.upload(content);
@@ -27,7 +37,9 @@ const headline = async () => (await server.get(property)).body.sizes[0];
 
 beforeAll(async () => {
   server.setNow('2026-03-10T03:00:00Z');
-  const oneAMonth = Array.from({ length: 12 }, (_, month) => ({ date: `2025-${String(month + 1).padStart(2, '0')}-10` }));
+  const oneAMonth = Array.from({ length: 12 }, (_, month) => ({
+    date: `2025-${String(month + 1).padStart(2, '0')}-10`,
+  }));
   await server.upload(salesCsv(oneAMonth, { from: '2025-01-01', to: '2025-12-31' }), { asOf: '2026-03-10' });
   property = `/properties/${(await server.get('/properties', { q: PLACE.name })).body.items[0].id}`;
 });
@@ -49,12 +61,29 @@ it('derives new, withdrawn and repriced homes, and leaves a missed day as a gap'
   await send('08', [home(1), home(2), home(3)]);
 
   const { days, gaps, current } = await trend();
-  expect(days.map(({ counts, added, withdrawn, repriced }) => [counts.sale, added, withdrawn, repriced])).toEqual([[2, 0, 0, 0], [3, 1, 0, 0], [3, 1, 1, 1]]);
+  expect(
+    days.map(({ counts, added, withdrawn, repriced }) => [counts.sale, added, withdrawn, repriced]),
+  ).toEqual([
+    [2, 0, 0, 0],
+    [3, 1, 0, 0],
+    [3, 1, 1, 1],
+  ]);
   expect(gaps).toEqual([{ from: '2026-03-09', to: '2026-03-09' }]);
-  expect(current).toEqual({ count: 3, lowest: 104_000, median: 110_000, premiumPct: 10, priceCutPct: 33.3, medianDaysOnMarket: 2, monthsOfSupply: 3 });
+  expect(current).toEqual({
+    count: 3,
+    lowest: 104_000,
+    median: 110_000,
+    premiumPct: 10,
+    priceCutPct: 33.3,
+    medianDaysOnMarket: 2,
+    monthsOfSupply: 3,
+  });
   expect((await listed())[0]).toMatchObject({
     daysOnMarket: 3,
-    priceHistory: [{ date: '2026-03-07', price: 110_000 }, { date: '2026-03-10', price: 104_000 }],
+    priceHistory: [
+      { date: '2026-03-07', price: 110_000 },
+      { date: '2026-03-10', price: 104_000 },
+    ],
   });
   expect(await headline()).toMatchObject({ lowestListing: 104_000, listingCount: 3 });
 });
@@ -66,9 +95,18 @@ it('stores nothing for a listing that did not change', async () => {
 });
 
 it("counts a home once across agencies and partners, but one agency's two adverts twice", async () => {
-  await send('10', [home(5), home(5, { id: 'other', agency: '나', price: 112_000 }), home(9), home(9, { id: 'twin' })]);
+  await send('10', [
+    home(5),
+    home(5, { id: 'other', agency: '나', price: 112_000 }),
+    home(9),
+    home(9, { id: 'twin' }),
+  ]);
   await send('10', [home(5, { areaM2: 84.9 })], '베타');
-  expect((await listed()).map(({ floor, adverts }) => [floor, adverts.length]).sort()).toEqual([[5, 3], [9, 1], [9, 1]]);
+  expect((await listed()).map(({ floor, adverts }) => [floor, adverts.length]).sort()).toEqual([
+    [5, 3],
+    [9, 1],
+    [9, 1],
+  ]);
   expect((await headline()).listingCount).toBe(3);
 });
 
@@ -80,7 +118,10 @@ it('keeps the days of a home that is posted afresh under a new id', async () => 
 
 it.each([0, 2])('holds a feed of %d after one of 10 until it is released', async (count) => {
   await send('09', homes(10));
-  expect(await send('10', homes(count))).toMatchObject({ withdrawn: 0, notes: [expect.stringContaining('is held')] });
+  expect(await send('10', homes(count))).toMatchObject({
+    withdrawn: 0,
+    notes: [expect.stringContaining('is held')],
+  });
   expect(await listed()).toHaveLength(10);
 
   const held = (await listPartnerFeeds(server.services)).find(({ status }) => status === 'held');
@@ -100,7 +141,11 @@ it("expires a silent partner's listings, and restores them when it returns", asy
   await send('10', homes(3));
   server.setNow('2026-03-24T03:00:00Z');
   await server.runJob('expire-listings');
-  expect([await listed(), (await trend()).current, (await headline()).lowestListing]).toEqual([[], null, null]);
+  expect([await listed(), (await trend()).current, (await headline()).lowestListing]).toEqual([
+    [],
+    null,
+    null,
+  ]);
   await send('24', homes(3));
   expect((await headline()).listingCount).toBe(3);
 });
@@ -120,7 +165,10 @@ describe('files', () => {
     );
     expect(added).toBe(1);
     expect(reasons).toEqual(
-      [/already/, /없는단지/, /^link/, /monthlyRent/].map((cause, index) => ({ line: index + 3, message: expect.stringMatching(cause) })),
+      [/already/, /없는단지/, /^link/, /monthlyRent/].map((cause, index) => ({
+        line: index + 3,
+        message: expect.stringMatching(cause),
+      })),
     );
     expect(await listed({ kind: 'monthly' })).toMatchObject([{ price: 10_000, monthlyRent: 250 }]);
   });

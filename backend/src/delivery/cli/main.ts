@@ -1,5 +1,5 @@
 import { program } from 'commander';
-import { Refusal } from '../../domain/refusal';
+import { runCommand } from './runCommand';
 
 // Each command loads only its own code, which keeps starts short.
 
@@ -37,10 +37,4 @@ program
   .option('--only <part>', 'price or forecast')
   .action(async (options) => (await import('./backtestCommand')).backtestCommand(options));
 
-try {
-  await program.parseAsync();
-} catch (error) {
-  // A failed query's own message lists its parameters, so its cause is shown.
-  console.error(error instanceof Refusal ? error.message : ((error as Error).cause ?? error));
-  process.exit(1);
-}
+await runCommand(() => program.parseAsync());

@@ -1,6 +1,6 @@
 import type { RequestHandler } from 'express';
 import { obtainAdminToken } from '../../infrastructure/adminToken';
-import { readSettings } from '../../infrastructure/settings';
+import { readSettings, type Settings } from '../../infrastructure/settings';
 import { demoJob, demoLoadedOn, holdsData, loadDemo } from '../../usecase/demo/loadDemo';
 import { trainingJob } from '../../usecase/forecast/training';
 import { startJobs } from '../../usecase/jobs/scheduler';
@@ -25,18 +25,33 @@ export async function demoCommand(): Promise<void> {
   await loadDemo(demo).finally(demo.close);
 }
 
-export async function serveCommand(
-  options: { site?: boolean; demo?: boolean },
-  building?: Promise<void>,
-): Promise<void> {
-  const settings = readSettings();
+interface ServeOptions {
+  site?: boolean;
+  demo?: boolean;
+  /** Runs while the databases are prepared. */
+  build?(): Promise<void>;
+  /** Runs beside the server, which stops when it ends. */
+  until?(url: string): PromiseLike<unknown>;
+}
+
+async function openDatasets(
+  settings: Settings,
+  options: ServeOptions,
+): Promise<{ real: Services; demo?: Services }> {
   const real = await openServices(settings);
   const demo = options.demo && !(await holdsData(real)) ? await openServices(settings, 'demo') : undefined;
   if (demo && !(await demoLoadedOn(demo))) {
     console.log('Making the demo data…');
     await loadDemo(demo, undefined, (kind) => console.log(`  demo: ${kind}`));
   }
-  await building;
+  return { real, demo };
+}
+
+export async function serveCommand(options: ServeOptions): Promise<void> {
+  const settings = readSettings();
+  // Tried now, so that a busy port is not found out only after a long first start.
+  await (await listen(undefined, settings)).close();
+  const [{ real, demo }] = await Promise.all([openDatasets(settings, options), options.build?.()]);
 
   const api = demo ? demoUntilFirstImport(demo, real) : createApi(real, real);
   const server = await listen(createApp(real, api, options.site ? createSite() : undefined), settings);
@@ -49,7 +64,10 @@ export async function serveCommand(
   if (demo) console.log('Serving demo data until the first import.');
   console.log(`Ready at ${server.url}${options.site ? ' (the console is at /console)' : ''}`);
 
-  await new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));
+  await new Promise((resolve) => {
+    process.once('SIGINT', resolve).once('SIGTERM', resolve);
+    options.until?.(server.url).then(resolve);
+  });
   await server.close();
   await Promise.all([stopJobs().then(real.close), stopDemoJobs?.().then(demo?.close)]);
 }

@@ -18,7 +18,7 @@ function reachableHost(host: string): string {
   return isIPv6(host) ? `[${host}]` : host;
 }
 
-export async function listen(app: Express, { HOST, PORT }: Settings): Promise<Listening> {
+export async function listen(app: Express | undefined, { HOST, PORT }: Settings): Promise<Listening> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app).listen(PORT, HOST);
   await once(server, 'listening').catch(({ code }: NodeJS.ErrnoException) => {
     throw new Refusal(

@@ -16,7 +16,8 @@ export function partnersReporting(calendar: FeedCalendar, day: string): Set<stri
   return new Set(reporting.map(([partner]) => partner));
 }
 
-export const reportedDays = (calendar: FeedCalendar): string[] => sort(new Set([...calendar.values()].flat()));
+export const reportedDays = (calendar: FeedCalendar): string[] =>
+  sort(new Set([...calendar.values()].flat()));
 
 /** Feeds are due daily, unless they usually come a week apart. Today's may still come. */
 export function missedDays(days: string[], today: string): { from: string; to: string }[] {

@@ -27,12 +27,16 @@ const isNear = (one: number, other: number, tolerance: number): boolean =>
 /** No feed names the unit, so a home is known by its size, floor and price. Without a floor, the price must be equal. */
 export function asksAlike(one: Advert, other: Advert): boolean {
   const tolerance = one.floor === null && one.size > 0 ? 0 : PRICE_TOLERANCE;
-  return isNear(one.price, other.price, tolerance) && isNear(one.monthlyRent ?? 0, other.monthlyRent ?? 0, tolerance);
+  return (
+    isNear(one.price, other.price, tolerance) &&
+    isNear(one.monthlyRent ?? 0, other.monthlyRent ?? 0, tolerance)
+  );
 }
 
 /** An agency's two adverts on one portal are two homes. */
 const canJoin = (home: Home, advert: Advert): boolean =>
-  asksAlike(home[0], advert) && !home.some(({ partner, agency }) => partner === advert.partner && agency === advert.agency);
+  asksAlike(home[0], advert) &&
+  !home.some(({ partner, agency }) => partner === advert.partner && agency === advert.agency);
 
 /** Cheapest first. */
 export function groupIntoHomes(adverts: Advert[]): Home[] {
@@ -51,15 +55,25 @@ export function groupIntoHomes(adverts: Advert[]): Home[] {
 }
 
 /** Land and whole buildings are compared by the m². */
-export const comparablePrice = ({ size, price, areaM2 }: Advert): number => (size === 0 ? price / areaM2 : price);
+export const comparablePrice = ({ size, price, areaM2 }: Advert): number =>
+  size === 0 ? price / areaM2 : price;
 
 /** The count and lowest price of each property, size and kind. */
 export function summariseHomes(adverts: Advert[]) {
   const cheapestAdverts = groupIntoHomes(adverts).map(([cheapest]) => cheapest);
-  return [...group(cheapestAdverts, ({ propertyId, size, kind }) => `${propertyId} ${size} ${kind}`).values()].map((homes) => {
+  return [
+    ...group(cheapestAdverts, ({ propertyId, size, kind }) => `${propertyId} ${size} ${kind}`).values(),
+  ].map((homes) => {
     const lowest = (homes[0]!.size === 0 ? sort(homes, comparablePrice) : homes)[0]!;
     const { propertyId, size, kind, monthlyRent } = lowest;
-    return { propertyId, size, kind, count: homes.length, lowestPrice: Math.round(comparablePrice(lowest)), lowestRent: monthlyRent };
+    return {
+      propertyId,
+      size,
+      kind,
+      count: homes.length,
+      lowestPrice: Math.round(comparablePrice(lowest)),
+      lowestRent: monthlyRent,
+    };
   });
 }
 

@@ -41,12 +41,26 @@ export class PartnerHistory {
     this.feeds = this.feeds.filter((feed) => !(feed.held && feed.date === date));
     const isRepeat =
       this.feeds.some((feed) => feed.date === date && feed.advertCount === adverts.length) &&
-      adverts.every((advert) => this.spansById.get(advert.advertId)?.some((span) => covers(span, date) && sameTerms(span, advert)));
+      adverts.every((advert) =>
+        this.spansById.get(advert.advertId)?.some((span) => covers(span, date) && sameTerms(span, advert)),
+      );
     if (isRepeat) this.tally.unchanged += adverts.length;
-    else this.feeds.push({ ...origin, advertCount: adverts.length, held: true, released: false, heldAdverts: adverts });
+    else
+      this.feeds.push({
+        ...origin,
+        advertCount: adverts.length,
+        held: true,
+        released: false,
+        heldAdverts: adverts,
+      });
   }
 
-  forget(feed: Feed): void {
+  release(id: number): void {
+    for (const feed of this.feeds) feed.released ||= feed.id === id;
+  }
+
+  forget(id: number): void {
+    const feed = this.feeds.find((candidate) => candidate.id === id)!;
     if (!feed.held) this.hold(feed);
     this.feeds = this.feeds.filter((other) => other !== feed);
   }

@@ -3,7 +3,16 @@ import type { DealKind } from '@apt/contract/vocabulary';
 import { least, median, min, sort } from 'd3-array';
 import { covers, type Advert, type Span } from './advert';
 import { partnersReporting, reportedDays, type FeedCalendar } from './calendar';
-import { advertKey, asksAlike, byAsking, comparablePrice, groupIntoHomes, placeOf, type Asking, type Home } from './homes';
+import {
+  advertKey,
+  asksAlike,
+  byAsking,
+  comparablePrice,
+  groupIntoHomes,
+  placeOf,
+  type Asking,
+  type Home,
+} from './homes';
 
 export interface TrackedHome {
   adverts: Home;
@@ -11,7 +20,8 @@ export interface TrackedHome {
   priceHistory: (Asking & { date: string })[];
 }
 
-const askingLevel = (advert: Advert): number => (advert.kind === 'monthly' ? (advert.monthlyRent ?? 0) : comparablePrice(advert));
+const askingLevel = (advert: Advert): number =>
+  advert.kind === 'monthly' ? (advert.monthlyRent ?? 0) : comparablePrice(advert);
 
 export function askingLevels(homes: TrackedHome[]): Pick<ListingDay, 'lowest' | 'median'> {
   const levels = homes.map(({ adverts }) => askingLevel(adverts[0]));
@@ -20,8 +30,12 @@ export function askingLevels(homes: TrackedHome[]): Pick<ListingDay, 'lowest' | 
 
 /** Follows homes from one day to the next: by their adverts, or by likeness when an agency posts one afresh. */
 function follow(before: TrackedHome[], homes: Home[], date: string) {
-  const byAdvert = new Map(before.flatMap((home) => home.adverts.map((advert) => [advertKey(advert), home] as const)));
-  const forebears = homes.map((adverts) => adverts.flatMap((advert) => byAdvert.get(advertKey(advert)) ?? []));
+  const byAdvert = new Map(
+    before.flatMap((home) => home.adverts.map((advert) => [advertKey(advert), home] as const)),
+  );
+  const forebears = homes.map((adverts) =>
+    adverts.flatMap((advert) => byAdvert.get(advertKey(advert)) ?? []),
+  );
   const gone = new Set(before);
   for (const forebear of forebears.flat()) gone.delete(forebear);
 
@@ -49,7 +63,12 @@ const countOf = (homes: Home[], partners: Set<string>): number =>
   homes.filter((adverts) => adverts.some(({ partner }) => partners.has(partner))).length;
 
 /** The days that have a feed, and the homes of one kind that are listed today. */
-export function buildTimeline(spans: Span[], calendar: FeedCalendar, kind: DealKind, today: string): { days: ListingDay[]; current: TrackedHome[] } {
+export function buildTimeline(
+  spans: Span[],
+  calendar: FeedCalendar,
+  kind: DealKind,
+  today: string,
+): { days: ListingDay[]; current: TrackedHome[] } {
   const waiting = sort(spans, ({ since }) => since).reverse();
   let standing: Span[] = [];
   let current: TrackedHome[] = [];
@@ -66,7 +85,11 @@ export function buildTimeline(spans: Span[], calendar: FeedCalendar, kind: DealK
     const [added, withdrawn] = [countOf(arrived, partnersBefore), countOf(gone, partners)];
     current = tracked;
     partnersBefore = partners;
-    const counts = { sale: ofKind('sale').length, lease: ofKind('lease').length, monthly: ofKind('monthly').length };
+    const counts = {
+      sale: ofKind('sale').length,
+      lease: ofKind('lease').length,
+      monthly: ofKind('monthly').length,
+    };
     return { date, counts, added, withdrawn, repriced, ...askingLevels(tracked) };
   }
 

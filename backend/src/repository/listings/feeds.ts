@@ -16,21 +16,42 @@ export const readFeedHeadings = (db: Db): Promise<FeedHeading[]> =>
 /** Oldest first. Feeds before `from` come without their held adverts. */
 export const readPartnerFeeds = (db: Db, partner: string, from: string): Promise<Feed[]> =>
   db
-    .select({ ...heading, heldAdverts: sql<Feed['heldAdverts']>`case when ${gte(listingFeeds.date, from)} then ${heldAdverts} end` })
+    .select({
+      ...heading,
+      heldAdverts: sql<
+        Feed['heldAdverts']
+      >`case when ${gte(listingFeeds.date, from)} then ${heldAdverts} end`,
+    })
     .from(listingFeeds)
     .where(eq(listingFeeds.partner, partner))
     .orderBy(asc(listingFeeds.date), asc(listingFeeds.id));
 
-export async function replacePartnerFeeds(tx: Db, partner: string, from: string, feeds: Feed[]): Promise<void> {
+export async function replacePartnerFeeds(
+  tx: Db,
+  partner: string,
+  from: string,
+  feeds: Feed[],
+): Promise<void> {
   await tx.delete(listingFeeds).where(and(eq(listingFeeds.partner, partner), gte(listingFeeds.date, from)));
   const replacements = feeds.filter(({ date }) => date >= from);
-  await insertAll(tx, listingFeeds, replacements.filter(({ id }) => id !== undefined));
-  await insertAll(tx, listingFeeds, replacements.filter(({ id }) => id === undefined));
+  await insertAll(
+    tx,
+    listingFeeds,
+    replacements.filter(({ id }) => id !== undefined),
+  );
+  await insertAll(
+    tx,
+    listingFeeds,
+    replacements.filter(({ id }) => id === undefined),
+  );
 }
 
 export async function readFeedCalendar(db: Db): Promise<FeedCalendar> {
   const partners = await db
-    .select({ partner: listingFeeds.partner, dates: sql<string[]>`json_agg(${listingFeeds.date} order by ${listingFeeds.date})` })
+    .select({
+      partner: listingFeeds.partner,
+      dates: sql<string[]>`json_agg(${listingFeeds.date} order by ${listingFeeds.date})`,
+    })
     .from(listingFeeds)
     .where(not(listingFeeds.held))
     .groupBy(listingFeeds.partner);

@@ -1,5 +1,5 @@
 import { DEAL_KINDS } from '@apt/contract/vocabulary';
-import { and, eq, notInArray, sql } from 'drizzle-orm';
+import { eq, notInArray, sql } from 'drizzle-orm';
 import type { HomesListed } from '../../domain/listings/homes';
 import type { Db } from '../../infrastructure/database/database';
 import { insertAll, isAnyOf } from '../bulk';
@@ -7,8 +7,15 @@ import { listingFigures, listingMonths, listingVolumes } from '../schema/listing
 import { properties } from '../schema/properties';
 
 /** Of these properties, or of all. Gives the rows that it replaced. */
-export async function replaceListingFigures(tx: Db, rows: HomesListed[], propertyIds?: number[]): Promise<HomesListed[]> {
-  const replaced = await tx.delete(listingFigures).where(propertyIds && isAnyOf(listingFigures.propertyId, propertyIds)).returning();
+export async function replaceListingFigures(
+  tx: Db,
+  rows: HomesListed[],
+  propertyIds?: number[],
+): Promise<HomesListed[]> {
+  const replaced = await tx
+    .delete(listingFigures)
+    .where(propertyIds && isAnyOf(listingFigures.propertyId, propertyIds))
+    .returning();
   await insertAll(tx, listingFigures, rows);
   return replaced;
 }
@@ -17,7 +24,11 @@ export function replaceListingMonth(db: Db, month: string, rows: HomesListed[]):
   return db.transaction(async (tx) => {
     await tx.delete(listingMonths).where(eq(listingMonths.month, month));
     await tx.delete(listingVolumes).where(eq(listingVolumes.month, month));
-    await insertAll(tx, listingMonths, rows.map((row) => ({ ...row, month })));
+    await insertAll(
+      tx,
+      listingMonths,
+      rows.map((row) => ({ ...row, month })),
+    );
     // Where a partner lists any kind, the other kinds are known to be zero.
     await tx.execute(sql`
       insert into ${listingVolumes} (region_code, type, kind, month, count)
@@ -32,6 +43,11 @@ export function replaceListingMonth(db: Db, month: string, rows: HomesListed[]):
 }
 
 export async function keepListingMonths(db: Db, months: string[]): Promise<void> {
-  const dropped = await db.delete(listingVolumes).where(notInArray(listingVolumes.month, months)).returning({ month: listingVolumes.month });
-  await db.delete(listingMonths).where(isAnyOf(listingMonths.month, [...new Set(dropped.map(({ month }) => month))]));
+  const dropped = await db
+    .delete(listingVolumes)
+    .where(notInArray(listingVolumes.month, months))
+    .returning({ month: listingVolumes.month });
+  await db
+    .delete(listingMonths)
+    .where(isAnyOf(listingMonths.month, [...new Set(dropped.map(({ month }) => month))]));
 }

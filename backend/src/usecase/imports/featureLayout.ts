@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cleanCell } from '../../domain/cells';
+import { cellsOf } from '../../domain/jsonCells';
 import { parseOrRefuse, refusedFile } from '../../domain/refusal';
 import { readJson } from '../../infrastructure/files/source';
 import type { TableLayout } from './tableLayout';
@@ -7,14 +7,11 @@ import type { TableLayout } from './tableLayout';
 const featureCollection = z.object({ features: z.array(z.unknown()) });
 const anyFeature = z.object({ properties: z.record(z.string(), z.unknown()), geometry: z.unknown() });
 
-const asCell = (value: unknown): string | undefined =>
-  typeof value === 'object' ? undefined : cleanCell(String(value));
-
 /** GeoJSON read as a table: each feature's properties are its cells, beside a `geometry` field. */
 export function featureLayout<Schema extends z.ZodObject>(schema: Schema): TableLayout<z.output<Schema>> {
   const row = anyFeature
     .transform(({ properties, geometry }): Record<string, unknown> => ({
-      ...Object.fromEntries(Object.entries(properties).map(([name, value]) => [name, asCell(value)])),
+      ...cellsOf(properties),
       geometry,
     }))
     .pipe(schema as z.ZodObject);

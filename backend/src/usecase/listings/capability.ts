@@ -3,20 +3,18 @@ import { moveSpans } from '../../repository/listings/spans';
 import { noteChanges } from '../../repository/system';
 import type { Capability } from '../capability';
 import { feedImporter } from './feedImporter';
-import { expireListings, refreshListingMonths, restateListings } from './listingFigures';
+import { expireListings, refreshListings } from './listingFigures';
 import { pollPartners } from './partnerFeeds';
 
 export const listingsCapability: Capability = {
   importers: [feedImporter],
   demoFiles: demoListings,
-  refresh: refreshListingMonths,
+  refresh: refreshListings,
   jobs: [
     { name: 'poll-listings', schedule: '23 * * * *', atStart: true, run: pollPartners },
     { name: 'expire-listings', schedule: '1 0 * * *', atStart: true, run: expireListings },
   ],
   async onPropertiesMerged(tx, merge) {
-    if (!(await moveSpans(tx, merge))) return;
-    await restateListings(tx, new Date(), [merge.keptId, merge.removedId]);
-    await noteChanges(tx, [{ topic: 'listings' }]);
+    if (await moveSpans(tx, merge)) await noteChanges(tx, [{ topic: 'listings' }]);
   },
 };

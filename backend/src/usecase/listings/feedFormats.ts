@@ -2,7 +2,8 @@ import { koreanDate } from '@apt/contract/dates';
 import type { DealKind } from '@apt/contract/vocabulary';
 import { flatGroup } from 'd3-array';
 import { z } from 'zod';
-import { cellOf, cellsOf, dateCell, integerCell, optional, rangeCell, textCell } from '../../domain/cells';
+import { cellOf, dateCell, integerCell, optional, rangeCell, textCell } from '../../domain/cells';
+import { cellsOf } from '../../domain/jsonCells';
 import type { Advert } from '../../domain/listings/advert';
 import { parseOrRefuse, refusedFile } from '../../domain/refusal';
 import { readJson, type Source } from '../../infrastructure/files/source';
@@ -10,7 +11,13 @@ import type { ImportRun } from '../imports/importRun';
 import { tableLayout } from '../imports/tableLayout';
 
 const KINDS = new Map<string, DealKind>([
-  ['sale', 'sale'], ['매매', 'sale'], ['lease', 'lease'], ['jeonse', 'lease'], ['전세', 'lease'], ['monthly', 'monthly'], ['월세', 'monthly'],
+  ['sale', 'sale'],
+  ['매매', 'sale'],
+  ['lease', 'lease'],
+  ['jeonse', 'lease'],
+  ['전세', 'lease'],
+  ['monthly', 'monthly'],
+  ['월세', 'monthly'],
 ]);
 
 const origin = z.object({ partner: textCell.max(100, 'is over 100 characters'), date: dateCell });
@@ -49,7 +56,11 @@ export const fitFeed = (source: Source): number => (isJsonFeed(source) ? 10 : fe
 
 async function readTable(source: Source, run: ImportRun, toAdvert: ToAdvert): Promise<ReadFeed[]> {
   const rows = await feedTable.read(source, run, (row) => ({ date: row.date, advert: toAdvert(row, row) }));
-  return flatGroup(rows, ({ advert }) => advert.partner, ({ date }) => date).map(([partner, date, own]) => ({
+  return flatGroup(
+    rows,
+    ({ advert }) => advert.partner,
+    ({ date }) => date,
+  ).map(([partner, date, own]) => ({
     partner,
     date,
     adverts: own.map(({ advert }) => advert),
@@ -69,7 +80,8 @@ async function readDocument(source: Source, run: ImportRun, toAdvert: ToAdvert):
 
 export async function readFeeds(source: Source, run: ImportRun, toAdvert: ToAdvert): Promise<ReadFeed[]> {
   const feeds = await (isJsonFeed(source) ? readDocument : readTable)(source, run, toAdvert);
-  if (feeds.length === 0) throw refusedFile('The feed has no rows, so it names no partner or date. Nothing was withdrawn.');
+  if (feeds.length === 0)
+    throw refusedFile('The feed has no rows, so it names no partner or date. Nothing was withdrawn.');
   const early = feeds.find(({ date }) => date > koreanDate(run.services.now()));
   if (early) throw refusedFile(`The feed is dated ${early.date}, which is still to come in Korea`);
   return feeds;

@@ -6,7 +6,11 @@ import { partnersReporting, reportedDays, type FeedCalendar } from '../../domain
 import { summariseHomes, type HomesListed } from '../../domain/listings/homes';
 import type { Db } from '../../infrastructure/database/database';
 import { readFeedCalendar } from '../../repository/listings/feeds';
-import { keepListingMonths, replaceListingFigures, replaceListingMonth } from '../../repository/listings/figures';
+import {
+  keepListingMonths,
+  replaceListingFigures,
+  replaceListingMonth,
+} from '../../repository/listings/figures';
 import { readSpansReaching } from '../../repository/listings/spans';
 import { bumpDataVersions } from '../../repository/system';
 import type { ListingCountChange } from '../capability';
@@ -19,18 +23,39 @@ function listedOn(day: string, spans: Span[], calendar: FeedCalendar): HomesList
 }
 
 function countChanges(replaced: HomesListed[], rows: HomesListed[]): ListingCountChange[] {
-  const totalsOf = (figures: HomesListed[]) => rollup(figures, (own) => sum(own, ({ count }) => count), ({ propertyId }) => propertyId);
+  const totalsOf = (figures: HomesListed[]) =>
+    rollup(
+      figures,
+      (own) => sum(own, ({ count }) => count),
+      ({ propertyId }) => propertyId,
+    );
   const [before, after] = [totalsOf(replaced), totalsOf(rows)];
   return [...new Set([...before.keys(), ...after.keys()])]
-    .map((propertyId) => ({ propertyId, before: before.get(propertyId) ?? 0, after: after.get(propertyId) ?? 0 }))
+    .map((propertyId) => ({
+      propertyId,
+      before: before.get(propertyId) ?? 0,
+      after: after.get(propertyId) ?? 0,
+    }))
     .filter((change) => change.before !== change.after);
+}
+
+async function storeTodaysFigures(
+  services: Services,
+  tx: Db,
+  propertyIds?: number[],
+): Promise<ListingCountChange[]> {
+  const today = koreanDate(services.now());
+  const rows = listedOn(
+    today,
+    await readSpansReaching(tx, today, { propertyIds }),
+    await readFeedCalendar(tx),
+  );
+  return countChanges(await replaceListingFigures(tx, rows, propertyIds), rows);
 }
 
 /** Recounts what is listed today at these properties, or at all, and raises the alerts. */
 export async function recountListings(services: Services, tx: Db, propertyIds?: number[]): Promise<void> {
-  const today = koreanDate(services.now());
-  const rows = listedOn(today, await readSpansReaching(tx, today, { propertyIds }), await readFeedCalendar(tx));
-  const changes = countChanges(await replaceListingFigures(tx, rows, propertyIds), rows);
+  const changes = await storeTodaysFigures(services, tx, propertyIds);
   if (changes.length === 0) return;
   for (const { onListingCountsChanged } of services.capabilities) await onListingCountsChanged?.(tx, changes);
 }
@@ -46,9 +71,15 @@ export async function expireListings(services: Services): Promise<void> {
   services.versions.recheck();
 }
 
-export async function refreshListingMonths({ db }: Services, changes: Change[]): Promise<void> {
-  const [from] = changes.filter(({ topic }) => topic === 'listings').map(({ fromMonth }) => fromMonth ?? '').sort();
+export async function refreshListings(services: Services, changes: Change[]): Promise<void> {
+  const { db } = services;
+  const [from] = changes
+    .filter(({ topic }) => topic === 'listings')
+    .map(({ fromMonth }) => fromMonth ?? '')
+    .sort();
   if (from === undefined) return;
+  // A change with no month is a merge or a rebuild, which moves counts and is no news to a watcher.
+  if (from === '') await db.transaction((tx) => storeTodaysFigures(services, tx));
   const calendar = await readFeedCalendar(db);
   const lastDays = new Map(reportedDays(calendar).map((day) => [monthOf(day), day]));
   await keepListingMonths(db, [...lastDays.keys()]);

@@ -37,8 +37,13 @@ export async function listPartnerFeeds({ db, now }: Services): Promise<PartnerFe
 
 export async function releaseHeldFeed(services: Services, id: number): Promise<void> {
   await services.withLock(IMPORT_LOCK, async () => {
-    const feed = found((await readFeedHeadings(services.db)).find((heading) => heading.id === id && heading.held), 'held feed');
-    const { publish } = await reviseHistories(services, [{ ...feed, apply: (history) => history.release(id) }]);
+    const feed = found(
+      (await readFeedHeadings(services.db)).find((heading) => heading.id === id && heading.held),
+      'held feed',
+    );
+    const { publish } = await reviseHistories(services, [
+      { ...feed, apply: (history) => history.release(id) },
+    ]);
     await services.db.transaction(async (tx) => noteChanges(tx, await publish(tx)));
   });
   await refreshFigures(services);
@@ -53,7 +58,9 @@ export const pollPartners = (services: Services, stopping: AbortSignal): Promise
       maxBytes: FILE_LIMITS.document,
       timeoutMs: 120_000,
       take: ({ name }, { body }) =>
-        importStream(services, Readable.from([body]), { name, topic: 'listings' }).then(() => refreshFigures(services)),
+        importStream(services, Readable.from([body]), { name, topic: 'listings' }).then(() =>
+          refreshFigures(services),
+        ),
     },
     stopping,
   );

@@ -29,11 +29,17 @@ async function planPartner(db: Db, partner: string, revisions: Revision[]) {
 }
 
 /** Works out the revised histories in memory, and gives the step that stores what differs. Needs the import lock. */
-export async function reviseHistories(services: Services, revisions: Revision[]): Promise<{ histories: PartnerHistory[]; publish: Publish }> {
+export async function reviseHistories(
+  services: Services,
+  revisions: Revision[],
+): Promise<{ histories: PartnerHistory[]; publish: Publish }> {
   const plans = await Promise.all(
-    [...group(revisions, ({ partner }) => partner)].map(([partner, own]) => planPartner(services.db, partner, own)),
+    [...group(revisions, ({ partner }) => partner)].map(([partner, own]) =>
+      planPartner(services.db, partner, own),
+    ),
   );
-  const reportingNow = async (tx: Db) => JSON.stringify([...partnersReporting(await readFeedCalendar(tx), koreanDate(services.now()))].sort());
+  const reportingNow = async (tx: Db) =>
+    JSON.stringify([...partnersReporting(await readFeedCalendar(tx), koreanDate(services.now()))].sort());
 
   async function publish(tx: Db): Promise<Change[]> {
     const reportingBefore = await reportingNow(tx);
@@ -41,9 +47,15 @@ export async function reviseHistories(services: Services, revisions: Revision[])
       await replacePartnerFeeds(tx, partner, from, history.feeds);
       await exchangeSpans(tx, removed, added);
     }
-    const touched = new Set(plans.flatMap(({ removed, added }) => [...removed, ...added].map(({ propertyId }) => propertyId)));
+    const touched = new Set(
+      plans.flatMap(({ removed, added }) => [...removed, ...added].map(({ propertyId }) => propertyId)),
+    );
     // A partner that returns from silence brings back adverts that did not change.
-    await recountListings(services, tx, (await reportingNow(tx)) === reportingBefore ? [...touched] : undefined);
+    await recountListings(
+      services,
+      tx,
+      (await reportingNow(tx)) === reportingBefore ? [...touched] : undefined,
+    );
     return plans.map(({ from }) => ({ topic: 'listings', fromMonth: monthOf(from) }));
   }
   return { histories: plans.map(({ history }) => history), publish };

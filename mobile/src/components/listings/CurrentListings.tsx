@@ -17,11 +17,20 @@ export function CurrentListings({ selection, asOf }: { selection: ListingSelecti
           itemsOf(pages).length === 0 ? (
             <StateMessage icon="pricetag-outline" message={t('none')} />
           ) : (
-            itemsOf(pages).map((listing, position) => <ListingCard key={listing.id} listing={listing} isLowest={position === 0} />)
+            itemsOf(pages).map((listing, position) => (
+              <ListingCard key={listing.id} listing={listing} isLowest={position === 0} />
+            ))
           )
         }
       </QueryView>
-      {query.hasNextPage && <WideButton look="quiet" label={common('showMore')} busy={query.isFetchingNextPage} onPress={query.fetchNextPage} />}
+      {query.hasNextPage && (
+        <WideButton
+          look="quiet"
+          label={common('showMore')}
+          busy={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
     </Section>
   );
 }

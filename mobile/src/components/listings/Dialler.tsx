@@ -30,11 +30,27 @@ export function Dialler({ advert, children }: DiallerProps) {
           title={advert.agency ?? t('call')}
           onClose={() => setStage('closing')}
           onHidden={() => setStage('idle')}
-          footer={<WideButton icon={copied ? 'checkmark' : 'copy-outline'} label={t(copied ? 'copied' : 'copy')} onPress={copy} />}
+          footer={
+            <WideButton
+              icon={copied ? 'checkmark' : 'copy-outline'}
+              label={t(copied ? 'copied' : 'copy')}
+              onPress={copy}
+            />
+          }
         >
-          <Text variant="title" selectable>{phone}</Text>
-          <Text variant="label" color="secondary">{t('cannotDial')}</Text>
-          {Platform.OS === 'web' && <WideButton look="quiet" label={t('openPhoneApp')} onPress={() => Linking.openURL(telAddress(phone))} />}
+          <Text variant="title" selectable>
+            {phone}
+          </Text>
+          <Text variant="label" color="secondary">
+            {t('cannotDial')}
+          </Text>
+          {Platform.OS === 'web' && (
+            <WideButton
+              look="quiet"
+              label={t('openPhoneApp')}
+              onPress={() => Linking.openURL(telAddress(phone))}
+            />
+          )}
         </Sheet>
       )}
     </>

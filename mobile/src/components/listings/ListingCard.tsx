@@ -14,12 +14,29 @@ function AdvertRow({ advert, dearer }: { advert: ListingAdvert; dearer: string |
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1">
-        <Text variant="label" weight="strong">{agency ?? partner}</Text>
-        <Text variant="caption" color="secondary">{joinFacts(agency && partner, advert.phone, dearer)}</Text>
+        <Text variant="label" weight="strong">
+          {agency ?? partner}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {joinFacts(agency && partner, advert.phone, dearer)}
+        </Text>
       </View>
-      {link && <RoundButton icon="open-outline" label={t('open', { partner })} onPress={() => openBrowserAsync(link)} />}
+      {link && (
+        <RoundButton
+          icon="open-outline"
+          label={t('open', { partner })}
+          onPress={() => openBrowserAsync(link)}
+        />
+      )}
       <Dialler advert={advert}>
-        {(call, phone) => <RoundButton active icon="call" label={t('callAgency', { agency: agency ?? phone })} onPress={call} />}
+        {(call, phone) => (
+          <RoundButton
+            active
+            icon="call"
+            label={t('callAgency', { agency: agency ?? phone })}
+            onPress={call}
+          />
+        )}
       </Dialler>
     </View>
   );
@@ -37,26 +54,40 @@ export function ListingCard({ listing, isLowest }: { listing: Listing; isLowest:
       <View className="gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text variant="price">{price}</Text>
-          {repriced && listing.monthlyRent === null && <Change percent={changePct(first.price, listing.price)} />}
+          {repriced && listing.monthlyRent === null && (
+            <Change percent={changePct(first.price, listing.price)} />
+          )}
           {isLowest && <Tag tone="accent" label={t('lowestTag')} />}
         </View>
         <Text variant="label" color="secondary">
-          {joinFacts(format.area(listing.areaM2), floorText(listing.floor), daysOnMarket ? t('days', { count: daysOnMarket }) : t('listedToday'))}
+          {joinFacts(
+            format.area(listing.areaM2),
+            floorText(listing.floor),
+            daysOnMarket ? t('days', { count: daysOnMarket }) : t('listedToday'),
+          )}
         </Text>
       </View>
       {repriced && (
         <View className="gap-0.5 rounded-field bg-muted px-3 py-2">
           {priceHistory.map((step) => (
             <View key={step.date} className="flex-row flex-wrap justify-between gap-x-3">
-              <Text variant="caption" color="secondary">{format.date(step.date)}</Text>
-              <Text variant="caption" weight="strong">{priceText(step, format)}</Text>
+              <Text variant="caption" color="secondary">
+                {format.date(step.date)}
+              </Text>
+              <Text variant="caption" weight="strong">
+                {priceText(step, format)}
+              </Text>
             </View>
           ))}
         </View>
       )}
       <Hairline />
       {listing.adverts.map((advert, position) => (
-        <AdvertRow key={position} advert={advert} dearer={priceText(advert, format) !== price && priceText(advert, format)} />
+        <AdvertRow
+          key={position}
+          advert={advert}
+          dearer={priceText(advert, format) !== price && priceText(advert, format)}
+        />
       ))}
     </Panel>
   );

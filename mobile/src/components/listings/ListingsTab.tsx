@@ -36,11 +36,18 @@ function WithPartner({ listings, selection }: { listings: ListingTrend; selectio
   const asOf = listings.days.at(-1)?.date;
   return (
     <>
-      {listings.current ? <ListingFigures {...listings.current} /> : <Notice message={t('silent', { date: format.date(asOf) })} />}
+      {listings.current ? (
+        <ListingFigures {...listings.current} />
+      ) : (
+        <Notice message={t('silent', { date: format.date(asOf) })} />
+      )}
       <Section title={t('volumeTitle')} hint={t('volumeHint')}>
         <TimeChart {...counts} title={t('volumeTitle')} initialPeriod={1} />
       </Section>
-      <Section title={t('askingTitle')} hint={kind === 'monthly' ? t('rentHint') : size === 0 ? t('perAreaHint') : undefined}>
+      <Section
+        title={t('askingTitle')}
+        hint={kind === 'monthly' ? t('rentHint') : size === 0 ? t('perAreaHint') : undefined}
+      >
         <TimeChart {...asking} title={t('askingTitle')} initialPeriod={1} />
       </Section>
       {listings.current && <CurrentListings selection={selection} asOf={asOf} />}
@@ -51,7 +58,13 @@ function WithPartner({ listings, selection }: { listings: ListingTrend; selectio
 export function ListingsTab(selection: ListingSelection) {
   return (
     <QueryView query={useListingTrend(selection)} ghost={<ChartGhost />}>
-      {(listings) => (listings.connected ? <WithPartner listings={listings} selection={selection} /> : <WithoutPartner {...selection} />)}
+      {(listings) =>
+        listings.connected ? (
+          <WithPartner listings={listings} selection={selection} />
+        ) : (
+          <WithoutPartner {...selection} />
+        )
+      }
     </QueryView>
   );
 }

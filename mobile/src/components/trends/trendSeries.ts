@@ -24,9 +24,9 @@ export interface References {
   announced: boolean;
 }
 
-const KIND_COLORS = { sale: 'accent', lease: 'blue', monthly: 'green' } as const;
+export const KIND_COLORS = { sale: 'accent', lease: 'blue', monthly: 'green' } as const;
 
-const toPoints = (deals: DealColumns | undefined, column: 'prices' | 'monthlyRents'): Point[] =>
+export const toPoints = (deals: DealColumns | undefined, column: 'prices' | 'monthlyRents'): Point[] =>
   deals ? Array.from(cumsum(deals.days), (date, index) => ({ date, value: deals[column][index]! })) : [];
 
 export function trendPoints({ months, marking }: Trend, field: 'price' | 'monthlyRent'): Point[] {

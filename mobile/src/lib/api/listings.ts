@@ -10,7 +10,10 @@ export interface ListingSelection {
 }
 
 export const useListings = ({ propertyId: id, size, kind }: ListingSelection) =>
-  useInfiniteQuery({ ...pagedQuery(listListings, { params: { id }, query: { size, kind, limit: 10 } }), ...KEEP_OFFLINE });
+  useInfiniteQuery({
+    ...pagedQuery(listListings, { params: { id }, query: { size, kind, limit: 10 } }),
+    ...KEEP_OFFLINE,
+  });
 
 export const useListingTrend = ({ propertyId: id, size, kind }: ListingSelection) =>
   useQuery({ ...endpointQuery(getListingTrend, { params: { id }, query: { size, kind } }), ...KEEP_OFFLINE });

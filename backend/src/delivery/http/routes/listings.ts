@@ -4,6 +4,8 @@ import { currentListings, listingTrend } from '../../../usecase/listings/propert
 import { route } from '../route';
 
 export const listingRoutes = [
-  route(listListings, async ({ services, params, query }) => slicePage(await currentListings(services, params.id, query), query)),
+  route(listListings, async ({ services, params, query }) =>
+    slicePage(await currentListings(services, params.id, query), query),
+  ),
   route(getListingTrend, ({ services, params, query }) => listingTrend(services, params.id, query)),
 ];

@@ -1,0 +1,1 @@
+import '../backend/src/delivery/cli/main';
