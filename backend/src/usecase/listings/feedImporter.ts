@@ -4,6 +4,7 @@ import { refusedFile } from '../../domain/refusal';
 import { readFeedHeadings } from '../../repository/listings/feeds';
 import { loadPropertyFinder } from '../deals/propertyFinder';
 import type { Importer } from '../imports/importer';
+import { loadCatalogue } from '../properties/catalogue';
 import type { Services } from '../services';
 import { fitFeed, readFeeds, type ListingRow, type ToAdvert } from './feedFormats';
 import { reviseHistories } from './reviseHistories';
@@ -27,11 +28,12 @@ function askingOf({ kind, price, deposit, monthlyRent }: ListingRow): {
 
 async function advertReader(services: Services): Promise<ToAdvert> {
   const finder = await loadPropertyFinder(services);
+  const catalogue = await loadCatalogue(services);
   const places = new Map<string, Placed>();
   const seen = new Set<string>();
 
   function locate({ propertyId, region, lot, name }: ListingRow): Placed {
-    if (propertyId !== null) return finder.byId(propertyId);
+    if (propertyId !== null) return catalogue.get(propertyId);
     if (region === null) throw refusedFile('needs a propertyId, or a region with a name or a lot');
     const key = `${region}\n${lot}\n${name}`;
     if (!places.has(key)) places.set(key, finder.find({ region, lot, name }));

@@ -5,9 +5,11 @@ import { itemsOf } from '@/lib/api/queries';
 import { Dialler } from './Dialler';
 
 /** Calls the agent of the lowest listing that has a number. */
-export function CallAgentButton(selection: ListingSelection) {
+export function CallAgentButton({ propertyId, size }: Omit<ListingSelection, 'kind'>) {
   const t = useListingText();
-  const adverts = itemsOf(useListings(selection).data).flatMap((listing) => listing.adverts);
+  const adverts = itemsOf(useListings({ propertyId, size, kind: 'sale' }).data).flatMap(
+    (listing) => listing.adverts,
+  );
   return (
     <Dialler advert={adverts.find(({ phone }) => phone)}>
       {(call) => <WideButton icon="call" label={t('call')} onPress={call} className="flex-1" />}

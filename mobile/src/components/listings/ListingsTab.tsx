@@ -1,7 +1,10 @@
 import type { ListingTrend } from '@apt/contract/api/listings';
-import { useMemo } from 'react';
+import { DEAL_KINDS, type DealKind } from '@apt/contract/vocabulary';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { ChartGhost, TimeChart } from '@/components/charts';
-import { Notice, QueryView, Section } from '@/components/ui';
+import { Notice, QueryView, Section, Toggle } from '@/components/ui';
+import { useCommonText } from '@/i18n/common';
 import { useFormat } from '@/i18n/format';
 import { useListingText } from '@/i18n/listings';
 import { useListingTrend, type ListingSelection } from '@/lib/api/listings';
@@ -55,16 +58,29 @@ function WithPartner({ listings, selection }: { listings: ListingTrend; selectio
   );
 }
 
-export function ListingsTab(selection: ListingSelection) {
+export function ListingsTab({ propertyId, size }: Omit<ListingSelection, 'kind'>) {
+  const common = useCommonText();
+  const [kind, setKind] = useState<DealKind>('sale');
+  const selection = { propertyId, size, kind };
   return (
-    <QueryView query={useListingTrend(selection)} ghost={<ChartGhost />}>
-      {(listings) =>
-        listings.connected ? (
-          <WithPartner listings={listings} selection={selection} />
-        ) : (
-          <WithoutPartner {...selection} />
-        )
-      }
-    </QueryView>
+    <View className="gap-5">
+      {size !== 0 && (
+        <Toggle
+          label={common('dealKind')}
+          options={DEAL_KINDS.map((value) => ({ value, label: common(value) }))}
+          value={kind}
+          onChange={setKind}
+        />
+      )}
+      <QueryView query={useListingTrend(selection)} ghost={<ChartGhost />}>
+        {(listings) =>
+          listings.connected ? (
+            <WithPartner listings={listings} selection={selection} />
+          ) : (
+            <WithoutPartner {...selection} />
+          )
+        }
+      </QueryView>
+    </View>
   );
 }
