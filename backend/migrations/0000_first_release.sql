@@ -264,8 +264,7 @@ CREATE TABLE "listing_feeds" (
 	"advert_count" integer NOT NULL,
 	"held" boolean NOT NULL,
 	"released" boolean NOT NULL,
-	"held_adverts" json,
-	CONSTRAINT "listing_feeds_partner_date_unique" UNIQUE("partner","date")
+	"held_adverts" json
 );
 --> statement-breakpoint
 CREATE TABLE "listing_figures" (
@@ -595,6 +594,7 @@ CREATE INDEX "record_changes_import_id_index" ON "record_changes" USING btree ("
 CREATE INDEX "complex_lists_district_code_market_index" ON "complex_lists" USING btree ("district_code","market");--> statement-breakpoint
 CREATE INDEX "deal_statements_district_code_market_index" ON "deal_statements" USING btree ("district_code","market");--> statement-breakpoint
 CREATE INDEX "deal_statements_import_id_index" ON "deal_statements" USING btree ("import_id");--> statement-breakpoint
+CREATE INDEX "listing_feeds_partner_date_index" ON "listing_feeds" USING btree ("partner","date");--> statement-breakpoint
 CREATE INDEX "listing_months_month_index" ON "listing_months" USING btree ("month");--> statement-breakpoint
 CREATE INDEX "listing_spans_property_id_index" ON "listing_spans" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "listing_spans_until_index" ON "listing_spans" USING btree ("until");--> statement-breakpoint

@@ -10,7 +10,6 @@ import {
   primaryKey,
   smallint,
   text,
-  unique,
 } from 'drizzle-orm/pg-core';
 import type { Advert } from '../../domain/listings/advert';
 import { serialId } from './columns';
@@ -29,7 +28,7 @@ export const listingFeeds = pgTable(
     /** Kept only while the feed is held. */
     heldAdverts: json().$type<Advert[]>(),
   },
-  (table) => [unique().on(table.partner, table.date)],
+  (table) => [index().on(table.partner, table.date)],
 );
 
 /** An advert as it stood, unchanged, from one feed up to the first that lacks or alters it. */
