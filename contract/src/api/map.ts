@@ -86,6 +86,8 @@ const mapPrices = z.object({
   omitted: z.number().int(),
   /** Dongs with properties that have no coordinates, and so no pin. */
   unplaced: z.array(z.object({ ...namedRegion, count: z.number().int() })),
+  /** False when no property has been imported at all. */
+  connected: z.boolean(),
 });
 export type MapPrices = z.infer<typeof mapPrices>;
 

@@ -30,6 +30,7 @@ export async function viewPrices(
   const { metric } = query;
   const level = levelAtZoom(query.zoom);
   const regional = await loadRegionalCatalogue(services);
+  const connected = regional.catalogue.entries.length > 0;
   const today = koreanDate(services.now());
   const matching = (entries: CatalogueEntry[]) => filterProperties(entries, query, today).matches;
 
@@ -50,7 +51,7 @@ export async function viewPrices(
         count: matches.length,
       }),
     );
-    return { level, metric, bubbles: [], pins, omitted: inView.length - pins.length, unplaced };
+    return { level, metric, connected, bubbles: [], pins, omitted: inView.length - pins.length, unplaced };
   }
 
   const bubbles: MapBubble[] = [];
@@ -66,5 +67,5 @@ export async function viewPrices(
     const { lat, lng } = regional.focusOf(matches) ?? region;
     bubbles.push({ ...region, focus: { lat, lng }, count: matches.length, typical, yearChangePct });
   }
-  return { level, metric, bubbles, pins: [], omitted: 0, unplaced: [] };
+  return { level, metric, connected, bubbles, pins: [], omitted: 0, unplaced: [] };
 }
