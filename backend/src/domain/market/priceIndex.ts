@@ -23,17 +23,17 @@ export function* fitDistrictCurve(linksByDong: PriceLinks[]): Steps<Curve | null
   if (span.first > span.last) return null;
 
   // The first fit doubts only what no market could do, so that one wild deal in a thin month cannot bend it.
-  const first = new CurveFit(span);
+  const first = new CurveFit(span, ROUGH_SMOOTHING);
   for (const links of linksByDong) {
     links.forEach((from, to, change, variance) => {
       const plausible = variance + MARKET_VARIANCE_PER_MONTH * (to - from);
       first.observe(from, to, change, (robustWeight(change, plausible) * plausible) / variance);
     });
   }
-  const rough = first.solve(ROUGH_SMOOTHING);
+  const rough = first.solve();
   yield;
 
-  const second = new CurveFit(span);
+  const second = new CurveFit(span, DISTRICT_SMOOTHING);
   for (const links of linksByDong) {
     links.forEach((from, to, change, variance) =>
       second.observe(
@@ -44,17 +44,17 @@ export function* fitDistrictCurve(linksByDong: PriceLinks[]): Steps<Curve | null
       ),
     );
   }
-  return second.solve(DISTRICT_SMOOTHING);
+  return second.solve();
 }
 
 /** The district's curve plus a slow departure from it, which thin evidence shrinks to nothing. */
 export function fitDongCurve(links: PriceLinks, district: Curve): Curve {
-  const fit = new CurveFit({ first: district.first, last: district.first + district.values.length - 1 });
+  const fit = new CurveFit({ first: district.first, last: district.first + district.values.length - 1 }, DONG_SMOOTHING);
   links.forEach((from, to, change, variance) => {
     const departure = change - valueAt(district, to) + valueAt(district, from);
     fit.observe(from, to, departure, robustWeight(departure, variance));
   });
-  const { values } = fit.solve(DONG_SMOOTHING);
+  const { values } = fit.solve();
   return { first: district.first, values: values.map((value, step) => value + district.values[step]!) };
 }
 

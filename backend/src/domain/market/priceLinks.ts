@@ -1,20 +1,29 @@
+import { sum } from 'd3-array';
 import { bySize, isWholeDeal, type LiveDeal } from './deals';
 import { middleOf } from './numbers';
 
 /** Changes in a size's log price between two months in which it traded. There are millions, so none is an object. */
 export class PriceLinks {
   readonly span = { first: Infinity, last: -Infinity };
-  private readonly numbers: number[] = [];
+  private readonly numbers: Float32Array;
+  private used = 0;
+
+  constructor(capacity: number) {
+    this.numbers = new Float32Array(4 * capacity);
+  }
 
   add(from: number, to: number, change: number, variance: number): void {
-    this.numbers.push(from, to, change, variance);
+    this.numbers[this.used++] = from;
+    this.numbers[this.used++] = to;
+    this.numbers[this.used++] = change;
+    this.numbers[this.used++] = variance;
     this.span.first = Math.min(this.span.first, from);
     this.span.last = Math.max(this.span.last, to);
   }
 
   forEach(visit: PriceLinks['add']): void {
     const { numbers } = this;
-    for (let at = 0; at < numbers.length; at += 4)
+    for (let at = 0; at < this.used; at += 4)
       visit(numbers[at]!, numbers[at + 1]!, numbers[at + 2]!, numbers[at + 3]!);
   }
 }
@@ -79,7 +88,7 @@ export function priceLinks(
   hasMarks: (month: number) => boolean,
   noise: number,
 ): PriceLinks {
-  const links = new PriceLinks();
+  const links = new PriceLinks(2 * sum(dealsByProperty, (deals) => deals.length));
 
   function link(from: TradedMonth, to: TradedMonth): void {
     // Where only one month has marks, both keep all their rows: like is compared with like.
