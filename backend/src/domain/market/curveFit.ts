@@ -34,7 +34,9 @@ export class CurveFit {
   ) {
     const { monthsPerKnot } = smoothing;
     this.knots = Math.ceil((span.last - span.first) / monthsPerKnot) + 1;
-    this.positions = range(span.first, span.last + 1).map((month) => this.knots - 1 - (span.last - month) / monthsPerKnot);
+    this.positions = range(span.first, span.last + 1).map(
+      (month) => this.knots - 1 - (span.last - month) / monthsPerKnot,
+    );
     this.products = new Float64Array(this.knots ** 2);
     this.pulls = new Float64Array(this.knots);
   }

@@ -49,7 +49,10 @@ export function* fitDistrictCurve(linksByDong: PriceLinks[]): Steps<Curve | null
 
 /** The district's curve plus a slow departure from it, which thin evidence shrinks to nothing. */
 export function fitDongCurve(links: PriceLinks, district: Curve): Curve {
-  const fit = new CurveFit({ first: district.first, last: district.first + district.values.length - 1 }, DONG_SMOOTHING);
+  const fit = new CurveFit(
+    { first: district.first, last: district.first + district.values.length - 1 },
+    DONG_SMOOTHING,
+  );
   links.forEach((from, to, change, variance) => {
     const departure = change - valueAt(district, to) + valueAt(district, from);
     fit.observe(from, to, departure, robustWeight(departure, variance));
