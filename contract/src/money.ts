@@ -3,6 +3,10 @@ import type { Language } from './vocabulary';
 /** Money is an integer in 10,000 won (만원); 억 is 10,000 of those. */
 export const EOK = 10_000;
 
+/** A price by the m² can be below 10,000 won, so small amounts keep two decimals. */
+export const roundPrice = (price: number): number =>
+  price < 100 ? Math.round(price * 100) / 100 : Math.round(price);
+
 export const groupDigits = (value: number): string =>
   String(value).replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
 
@@ -18,7 +22,7 @@ function inEok(amount: number): string {
 
 function inWon(amount: number, billionDigits: number): string {
   if (amount === 0) return '₩0';
-  if (amount < 100) return `₩${amount * 10}K`;
+  if (amount < 100) return `₩${withDecimals(amount * 10, 1)}K`;
   if (amount < 100_000) return `₩${withDecimals(amount / 100, 2)}M`;
   return `₩${withDecimals(amount / 100_000, billionDigits)}B`;
 }
@@ -47,8 +51,8 @@ export type MoneyStyle = keyof typeof STYLES;
 
 export function formatMoney(amount: number, language: Language, style: MoneyStyle = 'exact'): string {
   // Rounding comes before the split into 억 and 만, or `9억 10,000` could appear.
-  const whole = Math.round(Math.abs(amount));
-  return `${amount < 0 && whole > 0 ? '−' : ''}${STYLES[style][language](whole)}`;
+  const shown = roundPrice(Math.abs(amount));
+  return `${amount < 0 && shown > 0 ? '−' : ''}${STYLES[style][language](shown)}`;
 }
 
 /** Deposit and rent: `1억/120`, `₩100M/₩1.2M`. */

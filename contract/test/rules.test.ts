@@ -17,6 +17,8 @@ describe('money', () => {
     [387_500, 'en', 'exact', '₩3.875B'],
     [9_550, 'en', 'exact', '₩95.5M'],
     [99_990, 'en', 'short', '₩1B'],
+    [0.45, 'ko', 'exact', '0.45만'],
+    [2.37, 'en', 'exact', '₩23.7K'],
   ])('writes %d in %s, %s, as %s', (amount, language, style, text) => {
     expect(formatMoney(amount, language, style)).toBe(text);
   });

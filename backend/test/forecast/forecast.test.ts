@@ -70,6 +70,7 @@ describe('after fifteen years of 5% growth', () => {
     const price = Math.round(before.marketPrice * 1.05);
     await server.upload(
       salesCsv(['20', '21'].map((day) => ({ ...complex('한결2차', 2), date: `2024-12-${day}`, price }))),
+      { asOf: '2025-06-30' },
     );
     const after = await forecastOf(market, '한결2차');
     expect(after.marketPrice).toBeGreaterThan(before.marketPrice * 1.01);

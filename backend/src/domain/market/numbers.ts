@@ -1,3 +1,5 @@
+import { roundPrice } from '@apt/contract/money';
+
 export const clamp = (value: number, low: number, high: number): number =>
   Math.max(low, Math.min(high, value));
 
@@ -19,10 +21,6 @@ export function middleOf(values: number[]): number {
   const sorted = values.length > SHORT_LIST ? new Float64Array(values).sort() : sortShort(values);
   return (sorted[(sorted.length - 1) >> 1]! + sorted[sorted.length >> 1]!) / 2;
 }
-
-/** A price per m² can be below 10,000 won, so small amounts keep two decimals. */
-export const roundPrice = (price: number): number =>
-  price < 100 ? Math.round(price * 100) / 100 : Math.round(price);
 
 /** An estimate does not claim more digits than it knows. */
 export function roundEstimate(price: number): number {

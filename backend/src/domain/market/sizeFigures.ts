@@ -1,5 +1,6 @@
 import { greatest, sort } from 'd3-array';
 import { fromDayNumber, fromMonthNumber } from '@apt/contract/dates';
+import { roundPrice } from '@apt/contract/money';
 import { changePct, leaseRatio } from '@apt/contract/ratios';
 import {
   bySize,
@@ -11,7 +12,6 @@ import {
   type PricedKind,
 } from './deals';
 import type { DistrictMarket } from './districtMarket';
-import { roundPrice } from './numbers';
 import { EVIDENCE_MONTHS } from './valuation';
 
 const DEALS_FOR_A_RATIO = 5;

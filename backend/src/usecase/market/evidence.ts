@@ -1,9 +1,9 @@
 import { sort, sum } from 'd3-array';
 import type { MarketEvidence } from '@apt/contract/api/market';
 import { fromDayNumber, fromMonthNumber } from '@apt/contract/dates';
+import { roundPrice } from '@apt/contract/money';
 import { roundToTenth } from '@apt/contract/ratios';
 import { setsPriceLevel } from '../../domain/market/deals';
-import { roundPrice } from '../../domain/market/numbers';
 import type { Services } from '../services';
 import { loadSizeValuation } from './sizeValuation';
 
