@@ -1,18 +1,13 @@
-import { ascending, min, sort } from 'd3-array';
-import { identityOf, type Sighting } from './sighting';
+import { ascending, least } from 'd3-array';
+import { compareDescriptions, type Sighting } from './sighting';
 
 /** Sightings that are taken to be one property. */
 export type Cluster = Sighting[];
 
-/** Fuller descriptions come first, so that a vague one finds every candidate in place. Ids play no part. */
-const rankOf = (cluster: Cluster): string =>
-  min(
-    cluster,
-    (sighting) =>
-      `${[sighting.lot, sighting.yearBuilt, sighting.aptSeq].map((known) => +!known)} ${identityOf(sighting)}`,
-  )!;
-
-export const inFixedOrder = (clusters: Iterable<Cluster>): Cluster[] => sort(clusters, rankOf);
+export const inFixedOrder = (clusters: Cluster[]): Cluster[] =>
+  clusters.toSorted((one, other) =>
+    compareDescriptions(least(one, compareDescriptions)!, least(other, compareDescriptions)!),
+  );
 
 /** Sightings, each in one cluster, that are joined step by step. */
 export class Clusters {

@@ -25,8 +25,10 @@ function joinNamesakes(
   namesakes: Sighting[],
   agree: (a: Sighting, b: Sighting) => boolean,
 ): void {
+  const apart = clusters.holding(namesakes);
+  if (apart.length < 2) return;
   const placed: Cluster[] = [];
-  for (const cluster of inFixedOrder(clusters.holding(namesakes))) {
+  for (const cluster of inFixedOrder(apart)) {
     const possible = placed.filter(
       (other) =>
         anyPair(cluster, other, (a, b) => agree(a, b) && canBeNamesakes(a, b)) && !areRivals(cluster, other),

@@ -1,9 +1,9 @@
 import type { PropertyType } from '@apt/contract/vocabulary';
-import { ascending, descending } from 'd3-array';
+import { descending } from 'd3-array';
 import { districtCodeOf, type RegionNames } from '../regions/region';
 import type { Cluster } from './clusters';
 import { plainName } from './likeness';
-import { identityOf, ORIGINS, type Sighting } from './sighting';
+import { compareDescriptions, ORIGINS, type Sighting } from './sighting';
 
 /** A property as it is shown. */
 export interface Profile {
@@ -47,7 +47,7 @@ function inOrderOfTrust(cluster: Cluster): Sighting[] {
       b.turn - a.turn ||
       // A directory lists a complex's rental wing as a smaller complex.
       (b.households ?? 0) - (a.households ?? 0) ||
-      ascending(identityOf(a), identityOf(b)),
+      compareDescriptions(a, b),
   );
 }
 

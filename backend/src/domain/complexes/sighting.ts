@@ -64,8 +64,16 @@ const DESCRIBING_FIELDS = [
   ...Object.keys(UNDESCRIBED),
 ] as (keyof Description)[];
 
-export const identityOf = (description: Description): string =>
-  DESCRIBING_FIELDS.map((field) => description[field]).join('\0');
+/** An order in which ids play no part. Fuller descriptions come first, so that a vague one finds all its candidates. */
+export function compareDescriptions(one: Description, other: Description): number {
+  const vagueness = ({ lot, yearBuilt, aptSeq }: Description) =>
+    (lot ? 0 : 4) + (yearBuilt ? 0 : 2) + (aptSeq ? 0 : 1);
+  const field = DESCRIBING_FIELDS.find((name) => one[name] !== other[name]);
+  if (!field) return 0;
+  return (
+    vagueness(one) - vagueness(other) || ascending(JSON.stringify(one[field]), JSON.stringify(other[field]))
+  );
+}
 
 /** Adds the descriptions that are new, and gives the id of each. */
 export function enrol(
@@ -73,15 +81,19 @@ export function enrol(
   descriptions: Description[],
 ): { sightings: Sighting[]; ids: number[] } {
   const sightings = [...stored];
-  const known = new Map(stored.map((sighting) => [identityOf(sighting), sighting.id]));
+  const keyOf = ({ regionCode, lot, name }: Description) => regionCode + lot + name;
+  const known = new Map(group(stored, keyOf));
   let lastId = max(stored, ({ id }) => id) ?? 0;
   const ids = descriptions.map((description) => {
-    const identity = identityOf(description);
-    if (!known.has(identity)) {
-      known.set(identity, ++lastId);
-      sightings.push({ ...description, ...NO_EVIDENCE, id: lastId, propertyId: 0 });
-    }
-    return known.get(identity)!;
+    const alike = known.get(keyOf(description)) ?? [];
+    const same = alike.find((other) =>
+      DESCRIBING_FIELDS.every((field) => other[field] === description[field]),
+    );
+    if (same) return same.id;
+    const sighting = { ...description, ...NO_EVIDENCE, id: ++lastId, propertyId: 0 };
+    known.set(keyOf(description), [...alike, sighting]);
+    sightings.push(sighting);
+    return sighting.id;
   });
   return { sightings, ids };
 }

@@ -1,9 +1,11 @@
 import type { z } from 'zod';
 import { cellOf, cleanCell, integerCell, monthCell, optional, rangeCell, readDate, textCell } from '../cells';
-import { refusedFile } from '../refusal';
+import { refusedFile, type Refusal } from '../refusal';
 import type { DealField, DealLayout } from './layouts';
 import { DEAL_HEADINGS } from './layouts';
 import { MARKS } from './sheet';
+
+const LONGEST_TEXT = 200;
 
 /** The ministry writes later events as `25.01.31`. */
 const eventDateCell = cellOf(
@@ -34,26 +36,8 @@ const markCell = (words: Record<string, number>) =>
 const anyText = optional(textCell);
 
 const DEAL_CELLS = {
-  address: anyText,
-  districtCode: anyText,
-  dongName: anyText,
-  jibun: anyText,
-  bonbun: anyText,
-  bubun: anyText,
-  roadNm: anyText,
-  roadNmBonbun: anyText,
-  roadNmBubun: anyText,
-  aptNm: anyText,
-  offiNm: anyText,
-  mhouseNm: anyText,
-  aptSeq: anyText,
   // The ministry writes 0 or 1900 for a year that it does not know.
   buildYear: optional(integerCell(0, 2100)).transform((year) => (year && year > 1900 ? year : null)),
-  houseType: anyText,
-  ownershipGbn: anyText,
-  buildingType: anyText,
-  buildingUse: anyText,
-  jimok: anyText,
   dealYear: integerCell(1900, 2099),
   dealMonth: integerCell(1, 12).transform((month) => String(month).padStart(2, '0')),
   dealYearMonth: monthCell,
@@ -71,30 +55,53 @@ const DEAL_CELLS = {
   dealingGbn: markCell({ 중개거래: MARKS.brokered, 직거래: MARKS.direct }),
   contractType: markCell({ 신규: MARKS.newContract, 갱신: MARKS.renewal }),
   shareDealingType: anyText.transform((text) => (text?.startsWith('지분') ? MARKS.share : 0)),
-} satisfies Record<DealField, z.ZodType>;
+} satisfies Partial<Record<DealField, z.ZodType>>;
 
-/** For each field, a function that reads it from a row, or throws a `Refusal`. */
-export type CellReaders = { [Field in DealField]: (cells: string[]) => z.output<(typeof DEAL_CELLS)[Field]> };
+type ValueField = keyof typeof DEAL_CELLS;
 
-function columnReader(field: DealField, { columns, headings }: DealLayout): (cells: string[]) => unknown {
-  const at = columns[field];
+/** For each field, a function that reads it from a row, or throws a `Refusal`. Names and addresses are `text`. */
+export type CellReaders = {
+  [Field in ValueField]: (cells: string[]) => z.output<(typeof DEAL_CELLS)[Field]>;
+} & {
+  text(cells: string[], field: DealField): string | null;
+};
+
+function badCell({ columns, headings }: DealLayout, field: DealField, problem: string): Refusal {
+  const heading = headings[columns[field] ?? -1]?.trim() ?? DEAL_HEADINGS[field][0];
+  return refusedFile(`${heading}: ${problem}`);
+}
+
+function columnReader(layout: DealLayout, field: ValueField): (cells: string[]) => unknown {
+  const at = layout.columns[field];
   // A million rows hold a few thousand different values, so each is checked once.
   const values = new Map<string | undefined, unknown>();
+  let lastCell: string | undefined | null = null;
+  let lastValue: unknown;
   return (cells) => {
     const cell = at === undefined ? undefined : cells[at];
-    const known = values.get(cell);
-    if (known !== undefined) return known;
-    const { data, error } = DEAL_CELLS[field].safeParse(cleanCell(cell));
-    if (error)
-      throw refusedFile(
-        `${headings[at ?? -1]?.trim() ?? DEAL_HEADINGS[field][0]}: ${error.issues[0]!.message}`,
-      );
-    values.set(cell, data);
-    return data;
+    if (cell === lastCell) return lastValue;
+    let value = values.get(cell);
+    if (value === undefined) {
+      const { data, error } = DEAL_CELLS[field].safeParse(cleanCell(cell));
+      if (error) throw badCell(layout, field, error.issues[0]!.message);
+      values.set(cell, (value = data));
+    }
+    lastCell = cell;
+    return (lastValue = value);
   };
 }
 
-export const cellReaders = (layout: DealLayout): CellReaders =>
-  Object.fromEntries(
-    (Object.keys(DEAL_CELLS) as DealField[]).map((field) => [field, columnReader(field, layout)]),
-  ) as CellReaders;
+export function cellReaders(layout: DealLayout): CellReaders {
+  function text(cells: string[], field: DealField): string | null {
+    const at = layout.columns[field];
+    const cell = at === undefined ? undefined : cleanCell(cells[at]);
+    if (cell && cell.length > LONGEST_TEXT)
+      throw badCell(layout, field, `is over ${LONGEST_TEXT} characters`);
+    return cell ?? null;
+  }
+  const fields = Object.keys(DEAL_CELLS) as ValueField[];
+  return {
+    ...Object.fromEntries(fields.map((field) => [field, columnReader(layout, field)])),
+    text,
+  } as CellReaders;
+}

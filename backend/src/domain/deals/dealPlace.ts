@@ -27,33 +27,32 @@ export const PLACE_FIELDS = [
   'jimok',
 ] as const satisfies DealField[];
 
-type PlaceReaders = Pick<CellReaders, (typeof PLACE_FIELDS)[number]>;
-
 /** The property that a row of deals names. */
 export function describePlace(
   cells: string[],
-  read: PlaceReaders,
+  read: CellReaders,
   market: Market,
   directory: RegionDirectory,
 ): Description {
-  const districtCode = read.districtCode(cells);
+  const text = (field: (typeof PLACE_FIELDS)[number]) => read.text(cells, field);
+  const districtCode = text('districtCode');
   const { region, village } = districtCode
-    ? directory.dongOrRefuse(read.dongName(cells) ?? '', districtCode)
-    : directory.dongOrRefuse(`${read.address(cells) ?? ''} ${read.dongName(cells) ?? ''}`);
-  const use = read.buildingUse(cells) ?? read.jimok(cells);
-  const type = market === 'commercial' ? commercialTypeOf(read.buildingType(cells), use) : market;
+    ? directory.dongOrRefuse(text('dongName') ?? '', districtCode)
+    : directory.dongOrRefuse(`${text('address') ?? ''} ${text('dongName') ?? ''}`);
+  const use = text('buildingUse') ?? text('jimok');
+  const type = market === 'commercial' ? commercialTypeOf(text('buildingType'), use) : market;
   const place: Description = { origin: 'deals', type, regionCode: region.code, ...UNDESCRIBED };
 
-  const name = read.aptNm(cells) ?? read.offiNm(cells) ?? read.mhouseNm(cells) ?? '';
+  const name = text('aptNm') ?? text('offiNm') ?? text('mhouseNm') ?? '';
   const numbered = (main: string | null, branch: string | null) => main && `${main}-${branch ?? 0}`;
-  const written = readLot(read.jibun(cells)) ?? readLot(numbered(read.bonbun(cells), read.bubun(cells)));
+  const written = readLot(text('jibun')) ?? readLot(numbered(text('bonbun'), text('bubun')));
   const lot = written?.includes('*') ? null : written;
   if (!name && !lot) {
     if (market !== 'land' && market !== 'commercial') throw refusedFile('has neither a name nor a lot');
     return { ...place, name: use ?? '', masked: true };
   }
 
-  const road = `${read.roadNm(cells)} ${numbered(read.roadNmBonbun(cells), read.roadNmBubun(cells))}`;
+  const road = `${text('roadNm')} ${numbered(text('roadNmBonbun'), text('roadNmBubun'))}`;
   return {
     ...place,
     name,
@@ -61,6 +60,6 @@ export function describePlace(
     lot,
     yearBuilt: read.buildYear(cells),
     roadAddress: readRoadAddress(road),
-    aptSeq: read.aptSeq(cells),
+    aptSeq: text('aptSeq'),
   };
 }

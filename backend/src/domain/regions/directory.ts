@@ -1,4 +1,5 @@
 import { group } from 'd3-array';
+import { LRUCache } from 'lru-cache';
 import { refusedFile } from '../refusal';
 import { isMerger, isReformed, reformedCodes } from './reforms';
 import {
@@ -42,6 +43,7 @@ export class RegionDirectory {
   private readonly stored: Map<string, Region>;
   private readonly byParent: Map<string, Region[]>;
   private readonly bySpelling: Map<string, { region: Region }[]>;
+  private readonly recentAddresses = new LRUCache<string, Address>({ max: 10_000 });
 
   constructor(regions: Region[]) {
     this.all = regions.filter(({ retired }) => !retired);
@@ -80,6 +82,13 @@ export class RegionDirectory {
 
   /** `within` is the code of a region that the text leaves out. */
   readAddress(text: string, within?: string): Address | undefined {
+    const key = `${within} ${text}`;
+    const address = this.recentAddresses.get(key) ?? this.parseAddress(text, within);
+    this.recentAddresses.set(key, address);
+    return address;
+  }
+
+  private parseAddress(text: string, within?: string): Address | undefined {
     let words = text.trim().split(/\s+/);
     let scope = within ? this.scopeOf(within) : [''];
     let found: Address | undefined;

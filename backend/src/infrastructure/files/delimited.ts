@@ -1,7 +1,5 @@
-import { pipeline, Readable } from 'node:stream';
-import { CsvError, parse } from 'csv-parse';
-import { parse as parseText } from 'csv-parse/sync';
 import { greatest, max } from 'd3-array';
+import { dsvFormat } from 'd3-dsv';
 import { refusedFile } from '../../domain/refusal';
 
 export interface Row {
@@ -10,39 +8,58 @@ export interface Row {
 }
 
 const DELIMITERS = [',', '\t', ';', '|'];
-const ROWS_PER_BATCH = 2000;
+const LONGEST_ROW = 1_000_000;
 export const PREVIEW_ROWS = 60;
 
-const CSV_OPTIONS = {
-  relax_column_count: true,
-  relax_quotes: true,
-  record_delimiter: ['\r\n', '\n', '\r'],
-  max_record_size: 1_000_000,
-};
+/** Put on a line after some text, it comes out as a row of its own only if every quote was closed. */
+const END_MARK = '\uFFFF';
 
 /** Notice lines come before the header, so the delimiter is the one that gives the widest row. */
 export function previewDelimited(head: string): { delimiter: string; rows: string[][] } {
-  const readings = DELIMITERS.map((delimiter) => ({
-    delimiter,
-    rows: parseText(head, { ...CSV_OPTIONS, delimiter, to: PREVIEW_ROWS, skip_records_with_error: true }),
-  }));
-  return greatest(readings, ({ rows }) => max(rows, (cells) => cells.length) ?? 0)!;
+  const lines = head.split(/\r\n?|\n/, PREVIEW_ROWS).map((line) => line.replace(/"[^"]*"/g, ''));
+  const delimiter = greatest(DELIMITERS, (candidate) => max(lines, (line) => line.split(candidate).length))!;
+  return { delimiter, rows: dsvFormat(delimiter).parseRows(head).slice(0, PREVIEW_ROWS) };
+}
+
+/** Text in pieces that end with a line. A CR at the very end may be half of a CRLF, and waits. */
+async function* wholeLines(text: AsyncIterable<string>): AsyncGenerator<string> {
+  let rest = '';
+  for await (const chunk of text) {
+    rest += chunk;
+    const end = (rest.includes('\n') ? rest.lastIndexOf('\n') : rest.slice(0, -1).lastIndexOf('\r')) + 1;
+    if (end > 0) yield rest.slice(0, end);
+    rest = rest.slice(end);
+    if (rest.length > LONGEST_ROW) throw refusedFile('The table has a line of over a million characters');
+  }
+  if (rest) yield `${rest}\n`;
+}
+
+function countBreaks(text: string): number {
+  let count = 0;
+  for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) count++;
+  return count;
 }
 
 export async function* delimitedRows(text: AsyncIterable<string>, delimiter: string): AsyncGenerator<Row[]> {
-  const records = pipeline(Readable.from(text), parse({ ...CSV_OPTIONS, delimiter }), () => {});
-  let batch: Row[] = [];
+  const format = dsvFormat(delimiter);
   let line = 1;
-  try {
-    for await (const cells of records as AsyncIterable<string[]>) {
-      batch.push({ line: line++, cells });
-      for (const cell of cells) if (cell.includes('\n')) line += cell.split('\n').length - 1;
-      if (batch.length < ROWS_PER_BATCH) continue;
-      yield batch;
-      batch = [];
-    }
-  } catch (error) {
-    throw error instanceof CsvError ? refusedFile(`The table is damaged: ${error.message}`) : error;
+  let unfinished = '';
+  for await (const piece of wholeLines(text)) {
+    const lines = unfinished + piece;
+    const rows = format.parseRows(lines + END_MARK.repeat(2));
+    const last = rows.pop()!;
+    const openCell = last.pop()!;
+    // The parser takes the last character of a cell that was left open for its closing quote.
+    unfinished = openCell === END_MARK.repeat(2) ? '' : format.formatRow([...last, openCell]).slice(0, -2);
+    if (unfinished.length > LONGEST_ROW) break;
+
+    const hasTallRows = countBreaks(lines) > rows.length;
+    yield rows.map((cells) => {
+      const row = { line: line++, cells };
+      if (hasTallRows) line += countBreaks(cells.join(''));
+      return row;
+    });
   }
-  yield batch;
+  if (unfinished)
+    throw refusedFile(`The table is damaged or cut off: a quote on line ${line} is never closed`);
 }
