@@ -1,0 +1,85 @@
+import { collectPushes } from '@apt/contract/api/alerts';
+import { screen } from '@testing-library/react-native';
+import { scheduleNotificationAsync } from 'expo-notifications/build/scheduleNotificationAsync';
+import { Platform } from 'react-native';
+import { createBackendPushChannel } from '@/lib/push/backendPushChannel';
+import { createLocalPushChannel } from '@/lib/push/localPushChannel';
+import { freshInstall, openApp, pass, press, settle } from './app';
+
+jest.mock('expo-notifications/build/scheduleNotificationAsync', () => ({
+  scheduleNotificationAsync: jest.fn(),
+}));
+jest.mock('expo-notifications/build/NotificationPermissions', () => ({
+  getPermissionsAsync: async () => ({ granted: true }),
+  requestPermissionsAsync: async () => ({ granted: true }),
+}));
+
+const api = freshInstall();
+const message = { id: '7', propertyId: '1', kind: 'listing', body: '가람마을: listings rose from 3 to 4' };
+const raiseAlert = () =>
+  api.state.alerts.push({
+    ...message,
+    userId: '1',
+    createdAt: '2025-03-12T16:00:00.000Z',
+    read: false,
+    deal: null,
+  });
+const notified = () => scheduleNotificationAsync.mock.calls.map(([{ content }]) => content.body);
+
+beforeEach(() => {
+  scheduleNotificationAsync.mockClear();
+  api.signIn();
+});
+
+it('registers the device, and shows a push and its unread alert', async () => {
+  const push = createLocalPushChannel();
+  await openApp('/watchlist?tab=alerts', push);
+  expect(api.state.device).toEqual({ pushToken: 'local-push-token', platform: Platform.OS });
+
+  raiseAlert();
+  push.emit(message);
+  await settle();
+  expect(notified()).toEqual([message.body]);
+  for (const text of ['Alerts (1)', message.body, '13 Mar 2025 01:00'])
+    expect(screen.getByText(text)).toBeTruthy();
+  await press('Mark all as read');
+  expect(screen.queryByText('Unread')).toBeNull();
+});
+
+it('keeps the inbox current with notifications denied', async () => {
+  await openApp(
+    '/watchlist?tab=alerts',
+    createLocalPushChannel(() => false),
+  );
+  raiseAlert();
+  await pass(30_000);
+  expect([api.state.device, screen.queryAllByText('Alerts (1)').length]).toEqual([null, 1]);
+});
+
+it('stops push when the account is deleted', async () => {
+  const push = createLocalPushChannel();
+  await openApp('/account', push);
+  await press('Delete account');
+  await press('Delete my account for good');
+  push.emit(message);
+  expect([push.isRegistered(), notified()]).toEqual([false, []]);
+});
+
+it('catches up through the backend after a lost connection, showing each push once', async () => {
+  let pending = [];
+  api.on(collectPushes, async ({ body: { received } }) => {
+    pending = pending.filter(({ id }) => !received.includes(Number(id)));
+    const items = [...pending];
+    if (items.length === 0) await new Promise((resolve) => setTimeout(resolve, 25_000));
+    return { items };
+  });
+  await openApp('/', createBackendPushChannel());
+  api.fail('offline');
+  pending.push(message);
+  await pass(60_000);
+  expect(notified()).toEqual([]);
+
+  api.recover();
+  await pass(60_000);
+  expect([notified(), pending]).toEqual([[message.body], []]);
+});
