@@ -1,7 +1,7 @@
 import { DEMO_HEADER } from '@apt/contract/api/system';
 import type { Endpoint, ParsedRequestOf, ResponseOf } from '@apt/contract/endpoint';
 import type { Request, RequestHandler, Response } from 'express';
-import { parseOrRefuse } from '../../domain/refusal';
+import { parseOrRefuse, Refusal } from '../../domain/refusal';
 import { audited } from '../../usecase/console/auditLog';
 import type { Services } from '../../usecase/services';
 import { addressOf, identify, type Caller } from './access';
@@ -23,6 +23,17 @@ function parseRequest(endpoint: Endpoint, request: Request): Record<string, unkn
   return parsed;
 }
 
+/** A caller may say which dataset it means, since the demo and the real database give out the same ids. */
+function refuseOtherDataset({ demo }: Services, request: Request): void {
+  const meant = request.headers[DEMO_HEADER];
+  if (meant !== undefined && meant !== String(demo))
+    throw new Refusal(
+      'conflict',
+      `Nothing was changed, as the server now shows ${demo ? 'the demo' : 'real data'}`,
+      'dataset_changed',
+    );
+}
+
 /** Serves an endpoint of the contract: checks the caller and the input, and sends what `handle` returns. */
 export function route<E extends Endpoint>(
   endpoint: E,
@@ -36,6 +47,7 @@ export function route<E extends Endpoint>(
       response.setHeader(DEMO_HEADER, String(services.demo));
       if (endpoint.access !== 'public') response.set('Cache-Control', 'no-store');
       const caller = await identify[endpoint.access](services, request);
+      refuseOtherDataset(services, request);
       const input = parseRequest(endpoint, request);
       const answer = () => handle({ ...caller, ...input, services, request, response } as Call<E>);
       const reply = await (isAudited
