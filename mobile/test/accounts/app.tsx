@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { Slot } from 'expo-router';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, cleanup, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { DataRoot } from '@/components/shell/DataRoot';
 import { SignInSheet } from '@/components/shell/SignInSheet';
 import { StatusStrips } from '@/components/shell/StatusStrips';
@@ -25,6 +25,9 @@ import { hideToast } from '@/store/toast';
 import { installFakeApi } from '../support/fakeApi';
 import { transaction } from '../support/fakeRecords';
 import { openSession, PASSWORD } from '../support/fakeRoutes';
+
+// The router's test library swaps in Reanimated's mock, which lacks this hook.
+require('react-native-reanimated').useReducedMotion = () => true;
 
 function Property() {
   const report = useReportError();
@@ -106,9 +109,11 @@ export function freshInstall() {
     useSession.setState({ session: null });
     useSignInPrompt.setState({ open: false }, true);
     drafts.clear();
+    hideToast();
   });
   afterEach(async () => {
-    await closeApp();
+    cleanup();
+    queryClient.clear();
     await jest.runOnlyPendingTimersAsync();
     onlineManager.setOnline(true);
     expect(api.breaches).toEqual([]);

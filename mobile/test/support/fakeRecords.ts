@@ -15,6 +15,7 @@ export const property = {
   schoolDistrictId: null,
   masked: false,
   headline: null,
+  zone: null,
   sizes: [],
 };
 
