@@ -81,7 +81,7 @@ test('a viewed property, its chart and the watchlist open after a restart withou
   ).toBeVisible();
 
   await page.goto('/search');
-  await page.getByRole('searchbox').fill(name);
+  await page.getByRole('textbox').fill(name);
   await expect(page.getByText('Search is offline')).toBeVisible();
   await page.unrouteAll();
   await expect(page.getByRole('button', { name }).first()).toBeVisible();
@@ -99,8 +99,10 @@ test('a failed sign-in offers a retry above the sheet', async ({ page }) => {
   await expect(page.getByText('The email or password is wrong')).toBeVisible();
 });
 
-test('nothing of the demo is left on the device after the first import', async ({ page, startDemo }) => {
-  const server = await startDemo();
+test('nothing of the demo is left on the device after the first import', async ({
+  page,
+  ownDemo: server,
+}) => {
   const { id, name } = await largestComplex(server);
   const user = await signedInUser(page, server);
   await page.goto(`${server.url}/property/${id}`);

@@ -38,6 +38,13 @@ export const test = base.extend({
     await Promise.all(servers.map((server) => server.dispose()));
   },
 
+  /** A demo of this test's own, for a test that imports and so ends the demo. */
+  ownDemo: async ({ playwright: _playwright }, provide) => {
+    const server = await launch({}, process.env.DEMO_STATE);
+    await provide(server);
+    await server.dispose();
+  },
+
   /** Any error that the app logs or throws fails the test. The browser's own line about a failed request does not. */
   page: async ({ page }, provide) => {
     const errors = [];
