@@ -4,8 +4,11 @@ import { z } from 'zod';
 
 /** Values as people and spreadsheets write them. Each reader gives null for what it cannot read. */
 
+/** The apostrophe with which our own exports keep a spreadsheet from running a name as a formula. */
+const FORMULA_GUARD = /^'(?=[=+\-@＝＋－＠])/;
+
 export function cleanCell(cell: string | undefined): string | undefined {
-  const text = cell?.replaceAll('\0', '').trim().normalize('NFC');
+  const text = cell?.replaceAll('\0', '').trim().replace(FORMULA_GUARD, '').normalize('NFC');
   return text === '' || text === '-' ? undefined : text;
 }
 

@@ -14,7 +14,7 @@ interface ChoiceProps<Value> {
   /** `undefined` among them stands for "all". */
   options: readonly Value[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function Choice<Value extends string | undefined>({
