@@ -78,3 +78,8 @@ export function choiceCell<Value extends string>(otherNames: Record<Value, strin
   );
   return cellOf((text) => byName.get(plain(text)) ?? null, `one of ${values.join(', ')}`);
 }
+
+export const flagCell = choiceCell({
+  yes: ['y', 'true', '1', 'o', '예', '있음'],
+  no: ['n', 'false', '0', 'x', '아니오', '없음'],
+}).transform((answer) => answer === 'yes');

@@ -48,11 +48,8 @@ export async function countAreas(db: Db, filter: AreaFilter): Promise<number> {
 }
 
 export function readAreasToLink(db: Db) {
-  const { id, name, address, kind, lat, lng, designatedOn, existingHouseholds, yearBuilt } = areas;
-  return db
-    .select({ id, name, address, kind, lat, lng, designatedOn, existingHouseholds, yearBuilt })
-    .from(areas)
-    .orderBy(id);
+  const { id, name, address, kind, lat, lng, designatedOn } = areas;
+  return db.select({ id, name, address, kind, lat, lng, designatedOn }).from(areas).orderBy(id);
 }
 
 export const replaceLinks = (db: Db, rows: (typeof links.$inferInsert)[]): Promise<void> =>

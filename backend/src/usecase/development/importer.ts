@@ -11,8 +11,11 @@ import {
 } from '../../domain/cells';
 import { centreOf } from '../../domain/regions/outlines';
 import { developmentAreas } from '../../repository/schema/development';
+import { toDescription } from '../deals/propertyFinder';
 import { featureLayout } from '../imports/featureLayout';
 import type { Importer } from '../imports/importer';
+import { saveMentioning } from '../imports/saveMentioning';
+import { loadSiteReader } from './sites';
 
 // Seoul's list writes 0 for a count that it does not have.
 const householdsCell = optional(integerCell()).transform((count) => count || null);
@@ -49,6 +52,13 @@ export const zoneImporter: Importer = {
         ? { ...zone, polygon: null, lng: geometry.coordinates[0]!, lat: geometry.coordinates[1]! }
         : { ...zone, polygon: geometry, ...centreOf(geometry) },
     );
-    return (tx) => run.save(tx, { table: developmentAreas, key: ['name', 'address'], rows });
+    const siteOf = await loadSiteReader(run.services);
+    const mentions = rows.flatMap((zone) => {
+      const { kind: type, name, existingHouseholds: households, lat, lng } = zone;
+      const site = siteOf(zone);
+      if (!site || type === 'other') return [];
+      return toDescription('mention', { ...site, type, name, households, lat, lng }, site.address);
+    });
+    return saveMentioning(run, mentions, { table: developmentAreas, key: ['name', 'address'], rows });
   },
 };

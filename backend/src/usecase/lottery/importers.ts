@@ -28,13 +28,13 @@ const unitTypes = tableLayout(unitTypeRow, {
 
 export const lotteryImporters: Importer[] = [
   {
-    kind: 'lottery notices',
+    kind: 'lottery-notices',
     topic: 'lottery',
     fit: notices.fit,
     load: async (source, run) => saveOfferings(run, { notices: await notices.read(source, run, toNotice) }),
   },
   {
-    kind: 'lottery unit types',
+    kind: 'lottery-unit-types',
     topic: 'lottery',
     fit: unitTypes.fit,
     load: async (source, run) =>

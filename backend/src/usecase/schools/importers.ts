@@ -66,7 +66,7 @@ const results = tableLayout(
 );
 
 const resultsImporter: Importer = {
-  kind: 'school results',
+  kind: 'school-results',
   topic: 'schools',
   fit: results.fit,
   async load(source, run) {
@@ -81,12 +81,12 @@ const resultsImporter: Importer = {
 };
 
 export const schoolImporters: Importer[] = [
-  keyedImporter({ kind: 'school locations', topic: 'schools' }, locations, { table: schools, key: ['id'] }),
-  keyedImporter({ kind: 'school districts', topic: 'schools' }, memberships, {
+  keyedImporter({ kind: 'school-locations', topic: 'schools' }, locations, { table: schools, key: ['id'] }),
+  keyedImporter({ kind: 'school-districts', topic: 'schools' }, memberships, {
     table: schoolMemberships,
     key: ['districtId', 'schoolId'],
   }),
-  keyedImporter({ kind: 'school district outlines', topic: 'schools' }, outlines, {
+  keyedImporter({ kind: 'school-district-outlines', topic: 'schools' }, outlines, {
     table: schoolDistrictOutlines,
     key: ['districtId'],
   }),
