@@ -52,12 +52,8 @@ const areasOf = ({ objects }: Topo.Topology): Area[] =>
 const outlineOf = (topology: Topo.Topology, area: Area) =>
   (feature(topology, area) as Feature<Polygon | MultiPolygon>).geometry;
 
-const innerEdges = (topology: Topo.Topology): Geometry =>
-  mesh(
-    topology,
-    { type: 'GeometryCollection', geometries: areasOf(topology) },
-    (one, other) => one !== other,
-  );
+/** Coasts too: neighbours in the source seldom share their border, so it cannot be told from one. */
+const edgesOf = (topology: Topo.Topology): Geometry => mesh(topology);
 
 /** Holes are dropped: they are slivers between outlines that do not quite meet. */
 function landOf(topology: Topo.Topology): MultiPolygon {
@@ -69,13 +65,15 @@ function landOf(topology: Topo.Topology): MultiPolygon {
 function patchesOf(topology: Topo.Topology, levels: LevelRange): Feature[] {
   const areas = areasOf(topology);
   const tints: (TileShape | undefined)[] = [];
-  for (const adjacent of neighbors(areas))
-    tints.push(PATCH_SHAPES.find((tint) => adjacent.every((other) => tints[other] !== tint)));
+  for (const [at, adjacent] of neighbors(areas).entries()) {
+    const free = PATCH_SHAPES.filter((tint) => adjacent.every((other) => tints[other] !== tint));
+    tints.push(free[at % free.length]);
+  }
   return [
     ...tints.flatMap((shape, at) =>
       shape ? tagged(outlineOf(topology, areas[at]!), { shape }, levels) : [],
     ),
-    tagged(innerEdges(topology), { shape: 'patchEdge' }, levels),
+    tagged(edgesOf(topology), { shape: 'patchEdge' }, levels),
   ];
 }
 
@@ -103,8 +101,8 @@ export class OutlineAtlas {
       tagged(neighbours, { shape: 'abroad' }),
       tagged(BORDER_STRIP, { shape: 'abroad' }),
       tagged(landOf(regions.dong), { shape: 'land' }),
-      tagged(innerEdges(regions.province), { shape: 'provinceEdge' }, [0, 9]),
-      tagged(innerEdges(regions.district), { shape: 'districtEdge' }, [tinted ? 10 : 8, Infinity]),
+      tagged(edgesOf(regions.province), { shape: 'provinceEdge' }, [0, 7]),
+      tagged(edgesOf(regions.district), { shape: 'districtEdge' }, [tinted ? 10 : 8, Infinity]),
       ...REGION_LEVELS.flatMap((level) => namesOf(regions[level], level)),
       ...REGION_LEVELS.flatMap((level) => (tinted ? patchesOf(regions[level], SHOWN[level].patches) : [])),
     ];

@@ -1,6 +1,7 @@
 import type { MapFigure, MapPin, PinMetric } from '@apt/contract/api/map';
 import type { Headline } from '@apt/contract/api/properties';
 import { isOldDeal } from '@apt/contract/dealAge';
+import { pricePerM2 } from '@apt/contract/sizes';
 import { DEAL_KINDS, PROPERTY_TYPES } from '@apt/contract/vocabulary';
 import { sum } from 'd3-array';
 import type { CatalogueEntry, Match } from '../properties/entry';
@@ -8,8 +9,7 @@ import type { CatalogueEntry, Match } from '../properties/entry';
 const METRIC_VALUES: Record<PinMetric, (headline: Headline) => number | null> = {
   price: ({ price }) => price,
   // A deposit by the m² says nothing without its rent.
-  pricePerArea: ({ price, size, kind }) =>
-    kind === 'monthly' ? null : size ? Math.round(price / size) : price,
+  pricePerArea: ({ price, size, kind }) => (kind === 'monthly' ? null : Math.round(pricePerM2(price, size))),
   yearChange: ({ yearChangePct }) => yearChangePct,
   fromPeak: ({ fromPeakPct }) => fromPeakPct,
   leaseRatio: ({ leaseRatio }) => leaseRatio,
@@ -21,7 +21,7 @@ const figureOf = ({ type }: CatalogueEntry, headline: Headline, metric: PinMetri
   value: METRIC_VALUES[metric](headline),
   monthlyRent: metric === 'price' ? headline.monthlyRent : null,
   perArea: metric === 'pricePerArea' || (metric === 'price' && headline.size === 0),
-  old: isOldDeal(headline),
+  old: isOldDeal(headline, headline.asOf),
 });
 
 const toMetre = (degrees: number): number => Math.round(degrees * 1e5) / 1e5;
@@ -64,7 +64,7 @@ export function typicalFigure(matches: Match[], metric: PinMetric): MapFigure | 
   );
   alike = firstGroup(alike, PROPERTY_TYPES, ({ property }) => property.type);
   alike = firstGroup(alike, DEAL_KINDS, ({ headline }) => headline.kind);
-  alike = firstGroup(alike, [false, true], ({ headline }) => isOldDeal(headline));
+  alike = firstGroup(alike, [false, true], ({ headline }) => isOldDeal(headline, headline.asOf));
 
   const ranked = alike
     .map((match) => ({ match, value: valueOf(match.headline)!, weight: match.property.prominence || 1 }))

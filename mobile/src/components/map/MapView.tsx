@@ -127,9 +127,14 @@ export function MapView({
       <View
         pointerEvents="none"
         className="absolute inset-x-0 items-center"
-        style={{ bottom: covered.bottom }}
+        style={{ bottom: covered.bottom + 2 }}
       >
-        <Text color="secondary" allowFontScaling={false} style={{ fontSize: 10, lineHeight: 16 }}>
+        <Text
+          color="secondary"
+          className="rounded-full bg-surface/90 px-1.5"
+          allowFontScaling={false}
+          style={{ fontSize: 10, lineHeight: 16 }}
+        >
           {credit}
         </Text>
       </View>

@@ -95,18 +95,18 @@ function Bubble({ look, box, selected }: ShapeProps<'bubble'>) {
         strokeWidth={1.25}
         strokeDasharray={look.faded ? OLD_DASHES : undefined}
       />
-      <Line y={card.y + 17} fontSize={BUBBLE.name} fill={colors.secondary}>
+      <Line y={card.y + 15.5} fontSize={BUBBLE.name} fill={colors.secondary}>
         {look.name}
       </Line>
       <Line
-        y={card.y + 35}
+        y={card.y + 31.5}
         fontSize={BUBBLE.value}
         weight={look.faded ? 'regular' : 'heavy'}
         fill={colors[look.ink]}
       >
         {look.value}
       </Line>
-      <Line y={card.y + 50} fontSize={BUBBLE.note} fill={colors[look.noteInk]}>
+      <Line y={card.y + 45} fontSize={BUBBLE.note} fill={colors[look.noteInk]}>
         {look.note}
       </Line>
     </>

@@ -10,7 +10,7 @@ export interface Box {
 }
 
 export const PIN = { value: 14, caption: 10.5, name: 11, tagHeight: 38, pointer: 6, nameHeight: 16 };
-export const BUBBLE = { name: 11.5, value: 15, note: 11, height: 43, noteHeight: 14 };
+export const BUBBLE = { name: 11, value: 14, note: 10.5, height: 39, noteHeight: 12 };
 export const BADGE = { side: 22, count: 11 };
 export const NOTE = { text: 11, height: 24 };
 export const LABEL_SIZES: Record<TileLabelKind, number> = {
@@ -71,7 +71,7 @@ export function boxOf(look: MarkerLook): Box {
     case 'bubble': {
       const lines = (['name', 'value', 'note'] as const).map((line) => textWidth(look[line], BUBBLE[line]));
       const height = BUBBLE.height + (look.note ? BUBBLE.noteHeight : 0);
-      return centred(Math.max(...lines, 36) + 16 + 2 * BLEED, height + 1 + 2 * BLEED);
+      return centred(Math.max(...lines, 36) + 10 + 2 * BLEED, height + 1 + 2 * BLEED);
     }
     case 'badge':
       return centred(

@@ -66,6 +66,22 @@ function ringsOf({ outline }: MapMarker, frame: Frame): [number, number][][] {
   );
 }
 
+/** From here zooming parts close neighbours no more, and a few points are only metres. */
+const DOTS_STEP_ASIDE_FROM_ZOOM = 16.5;
+const DOT_ROOM = 4;
+
+/** A dot under a marker is left for a closer zoom, where it stands beside the marker. */
+function uncovered(dot: Scene['dots'][number], { frame, placed }: Scene): Scene['dots'][number] | undefined {
+  const spot = { left: dot.x, top: dot.y, width: 0, height: 0 };
+  const cover = placed.find(({ box, marker }) => marker && overlap(spot, box))?.box;
+  if (!cover) return dot;
+  if (frame.zoom < DOTS_STEP_ASIDE_FROM_ZOOM) return undefined;
+  return {
+    ...dot,
+    x: dot.x < cover.left + cover.width / 2 ? cover.left - DOT_ROOM : cover.left + cover.width + DOT_ROOM,
+  };
+}
+
 interface SceneContent {
   markers: MapMarker[];
   labels: Sign[];
@@ -116,5 +132,5 @@ export function layOutScene(frame: Frame, { markers, labels, selectedKey, textSc
       continue;
     if (!place(sign, at) && sign.marker) scene.dots.push({ ...at, marker: sign.marker });
   }
-  return scene;
+  return { ...scene, dots: scene.dots.flatMap((dot) => uncovered(dot, scene) ?? []) };
 }

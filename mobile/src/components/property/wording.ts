@@ -5,7 +5,6 @@ import type {
   PropertySummary,
   SizeDetail,
 } from '@apt/contract/api/properties';
-import { addMonths } from '@apt/contract/dates';
 import { pricePerM2 } from '@apt/contract/sizes';
 import type { Format } from '@/i18n/format';
 import { usePropertyText } from '@/i18n/property';
@@ -35,7 +34,7 @@ export const buildingFacts = ({ households, yearBuilt }: PropertySummary, format
   ...(yearBuilt === null ? [] : [t('built', { year: yearBuilt })]),
 ];
 
-export const isOldDeal = ({ dealDate }: LatestDeal, asOf: string): boolean => dealDate < addMonths(asOf, -11);
+export { isOldDeal } from '@apt/contract/dealAge';
 
 /** `330㎡ 39억 6,000`, for a deal that is otherwise shown by the m². */
 export const wholeDealText = ({ whole }: LatestDeal, format: Format): string | null =>

@@ -1,13 +1,12 @@
 import type { MapBounds } from '@apt/contract/api/map';
-import type { Headline, PropertySort, PropertySummary } from '@apt/contract/api/properties';
+import type { PropertySort, PropertySummary } from '@apt/contract/api/properties';
 import { memo, useState } from 'react';
 import { SortPicker } from '@/components/filters/SortPicker';
 import { openProperty } from '@/components/property/openProperty';
 import { PropertyRow } from '@/components/property/PropertyRow';
-import { joinFacts, perAreaText } from '@/components/property/wording';
 import { PagedList, Sheet, Text } from '@/components/ui';
 import { useFilterText } from '@/i18n/filters';
-import { useFormat, type Format } from '@/i18n/format';
+import { useFormat } from '@/i18n/format';
 import { useMapText } from '@/i18n/map';
 import { usePropertiesInView } from '@/lib/api/map';
 import { hasFilters, useFilters } from '@/store/filters';
@@ -18,13 +17,6 @@ export interface ListRequest {
   dong?: UnplacedDong;
   open: boolean;
 }
-
-const SORTED_BY: Partial<Record<PropertySort, (headline: Headline, format: Format) => string>> = {
-  lowPricePerArea: ({ price, size }, format) => perAreaText(price / (size || 1), format),
-  yearRise: ({ yearChangePct }, format) => format.change(yearChangePct),
-  peakFall: ({ fromPeakPct }, format) => format.change(fromPeakPct),
-  leaseRatio: ({ leaseRatio }, format) => format.percent(leaseRatio),
-};
 
 export const ListSheet = memo(function ListSheet({
   bounds,
@@ -47,10 +39,8 @@ export const ListSheet = memo(function ListSheet({
   const row = (property: PropertySummary) => (
     <PropertyRow
       property={property}
-      note={joinFacts(
-        property.lat === null && t('noPin'),
-        property.headline && SORTED_BY[sort]?.(property.headline, format),
-      )}
+      note={property.lat === null ? t('noPin') : undefined}
+      sort={sort}
       onPress={() => {
         onClose();
         openProperty(property.id, property.headline);

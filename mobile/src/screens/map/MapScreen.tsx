@@ -21,7 +21,7 @@ import { useLocate } from './useLocate';
 import { useMarkers } from './useMarkers';
 
 const HEADER_HEIGHT = 104;
-const CREDIT_HEIGHT = 20;
+const CREDIT_HEIGHT = 24;
 
 function PriceMap() {
   const t = useMapText();

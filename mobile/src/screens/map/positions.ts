@@ -8,12 +8,12 @@ import type { MapPosition } from '@/components/map/types';
 export const NEIGHBOURHOOD_ZOOM = 15.3;
 
 /** The size of the country at zoom 7, with room for the controls, in points. */
-const KOREA_AT_ZOOM_7 = { width: 380, height: 860 };
+const KOREA_AT_ZOOM_7 = { width: 380, height: 920 };
 
 export function nationalPosition(): MapPosition {
   const { width, height } = Dimensions.get('window');
   const fit = Math.min(width / KOREA_AT_ZOOM_7.width, height / KOREA_AT_ZOOM_7.height);
-  return { lat: 36.05, lng: 127.75, zoom: 7 + Math.log2(fit) };
+  return { lat: 35.8, lng: 127.75, zoom: 7 + Math.log2(fit) };
 }
 
 const ignoringBad = <Field extends z.ZodType>(field: Field) => field.optional().catch(undefined);

@@ -19,7 +19,7 @@ interface MarkerContext {
 }
 
 /** A tap on a bubble goes to where the next level reads well. */
-const ZOOM_INTO: Partial<Record<MapLevel, number>> = { province: 10.7, district: 13, dong: 15.3 };
+const ZOOM_INTO: Partial<Record<MapLevel, number>> = { province: 11, district: 13, dong: 15.3 };
 
 export const isMoney = (metric: PinMetric): boolean => metric === 'price' || metric === 'pricePerArea';
 

@@ -6,6 +6,9 @@ import { offsetFrom, type Camera } from '../camera';
 import { PAINTS } from './paints';
 import type { LoadedTile } from './tileStore';
 
+/** Each cell runs this many points under its neighbours, so that no seam shows. */
+const OVERLAP = 1;
+
 export interface CellContent {
   address: TileAddress;
   tile?: LoadedTile;
@@ -18,7 +21,6 @@ export const Cell = memo(function Cell({
   anchor,
 }: CellContent & { anchor: Camera }) {
   const colors = useMapColors();
-  // Neighbours round their common edge alike, so no seam shows.
   const [from, to] = [0, 1].map((step) =>
     offsetFrom(anchor, { x: (column + step) / 2 ** level, y: (row + step) / 2 ** level }),
   );
@@ -28,18 +30,19 @@ export const Cell = memo(function Cell({
   const parts = 2 ** (level - (tile?.address.level ?? level));
   const side = TILE_EXTENT / parts;
   const [x, y] = [(column % parts) * side, (row % parts) * side];
+  const [across, down] = [side * (1 + OVERLAP / width), side * (1 + OVERLAP / height)];
 
   return (
     <Svg
       aria-hidden
       testID="map-cell"
-      width={width}
-      height={height}
-      viewBox={`${x} ${y} ${side} ${side}`}
+      width={width + OVERLAP}
+      height={height + OVERLAP}
+      viewBox={`${x} ${y} ${across} ${down}`}
       preserveAspectRatio="none"
       style={{ position: 'absolute', left, top }}
     >
-      <Rect x={x} y={y} width={side} height={side} fill={colors.water} />
+      <Rect x={x} y={y} width={across} height={down} fill={colors.water} />
       {PAINTS.map((paint, order) => {
         const path = tile?.shapes[paint.shape];
         if (!path || anchor.zoom < (paint.fromZoom ?? 0)) return null;
