@@ -28,16 +28,18 @@ test('acceptance check 3: the lease toggle switches the chart, which starts no e
 
 test('a link opens the same size, kind and tab, and a garbled one still opens', async ({ page, demo }) => {
   const { id, sizes } = await oldComplex(demo);
-  const size = page.getByRole('radio', { name: `${sizes.find(({ mostTraded }) => !mostTraded).size} m²` });
+  const size = `${sizes.find(({ mostTraded }) => !mostTraded).size} m²`;
   await page.goto(`/property/${id}?size=wide&kind=swap&tab=cellar`);
-  await size.click();
+  await page.getByRole('button', { name: 'Size: ' }).click();
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: size }).click();
   await page.getByRole('radio', { name: 'Monthly', exact: true }).click();
   await page.getByRole('tab', { name: 'School' }).click();
 
   await page.reload();
   await expect(page.getByRole('tab', { name: 'School', selected: true })).toBeVisible();
   await page.getByRole('tab', { name: 'Prices' }).click();
-  await expect(size).toBeChecked();
+  await expect(page.getByRole('button', { name: `Size: ${size}` })).toBeVisible();
   await expect(chartOf(page, 'Monthly')).toBeVisible();
 
   await page.goto('/property/99999999');

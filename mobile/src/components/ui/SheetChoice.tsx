@@ -6,9 +6,9 @@ import { PillChoice } from './PillChoice';
 import { Sheet } from './Sheet';
 
 /** One of several, in the room of one pill: it names the choice and opens the rest in a sheet. */
-export function SheetChoice<Value>({ onChange, shown, ...choice }: ChoiceProps<Value> & { shown?: string }) {
+export function SheetChoice<Value>({ onChange, ...choice }: ChoiceProps<Value>) {
   const [open, setOpen] = useState(false);
-  const chosen = shown ?? choice.options.find(({ value }) => value === choice.value)?.label ?? choice.label;
+  const chosen = choice.options.find(({ value }) => value === choice.value)?.label ?? choice.label;
 
   function choose(value: Value): void {
     setOpen(false);

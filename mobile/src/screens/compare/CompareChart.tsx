@@ -4,7 +4,6 @@ import { ChartGhost, TimeChart } from '@/components/charts';
 import { AgeMark, Notice, Pending, Toggle } from '@/components/ui';
 import { useCommonText } from '@/i18n/common';
 import { useCompareText } from '@/i18n/compare';
-import { useDetailText } from '@/i18n/detail';
 import { useTrend } from '@/lib/api/trends';
 import { comparisonChart } from './comparisonChart';
 import type { Side, Sides } from './sides';
@@ -16,7 +15,6 @@ const NARROWEST_TOGGLE = 160;
 
 export function CompareChart({ sides }: { sides: Sides }) {
   const t = useCompareText();
-  const detail = useDetailText();
   const common = useCommonText();
   const [kind, setKind] = useState<(typeof KINDS)[number]>('sale');
   const [scale, setScale] = useState<(typeof SCALES)[number]>('price');
@@ -41,7 +39,7 @@ export function CompareChart({ sides }: { sides: Sides }) {
       <View className="flex-row flex-wrap gap-2">
         <View className="shrink grow" style={toggleWidth}>
           <Toggle
-            label={detail('kind')}
+            label={common('dealKind')}
             options={KINDS.map((value) => ({ value, label: common(value) }))}
             value={kind}
             onChange={setKind}
@@ -57,6 +55,14 @@ export function CompareChart({ sides }: { sides: Sides }) {
         </View>
       </View>
       {sidesByArea === 1 && <Notice message={t('mixed')} />}
+      {sides
+        .filter(({ figures }) => !figures?.latest[kind])
+        .map(({ slot, property }) => (
+          <Notice
+            key={slot}
+            message={t('noDeals', { name: property.name, kind: common(kind).toLowerCase() })}
+          />
+        ))}
       <AgeMark updatedAt={Math.min(a.dataUpdatedAt, b.dataUpdatedAt)} />
       {chart ? (
         <TimeChart

@@ -8,7 +8,7 @@ import { refusalOf } from '@/lib/api/client';
 import { useProperty } from '@/lib/api/properties';
 import { CompareChart } from './CompareChart';
 import { MetricTable } from './MetricTable';
-import type { Side } from './sides';
+import { wellTraded, type Side } from './sides';
 import { SlotCard } from './SlotCard';
 
 export function CompareScreen() {
@@ -22,7 +22,9 @@ export function CompareScreen() {
   function sideIn(slot: Slot, otherSize?: number): Side | undefined {
     const { data: property, error } = queries[slot];
     if (!property || refusalOf(error)) return undefined;
-    return { slot, property, figures: chooseSize(property.sizes, Number(pair[`${slot}Size`]) || otherSize) };
+    const asked = Number(pair[`${slot}Size`]);
+    const sizes = asked ? property.sizes : wellTraded(property.sizes);
+    return { slot, property, figures: chooseSize(sizes, asked || otherSize) };
   }
   const a = sideIn('a', Number(pair.bSize));
   const b = sideIn('b', a?.figures?.size);

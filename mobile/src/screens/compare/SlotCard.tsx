@@ -1,10 +1,8 @@
 import { useWindowDimensions, View } from 'react-native';
 import type { Slot } from '@/components/property/comparison';
-import { pyeongText } from '@/components/property/sizes';
-import { joinFacts } from '@/components/property/wording';
-import { Icon, SheetChoice, Tag, Tap, Text } from '@/components/ui';
+import { SizePicker } from '@/components/property/SizePicker';
+import { Icon, Tag, Tap, Text } from '@/components/ui';
 import { useCompareText } from '@/i18n/compare';
-import { useFormat } from '@/i18n/format';
 import { SLOT_LOOKS, type Side } from './sides';
 
 const NARROWEST = 130;
@@ -18,7 +16,6 @@ interface SlotCardProps {
 
 export function SlotCard({ slot, side, onChoose, onResize }: SlotCardProps) {
   const t = useCompareText();
-  const format = useFormat();
   const { letter, color } = SLOT_LOOKS[slot];
   const width = { flexBasis: NARROWEST * useWindowDimensions().fontScale };
 
@@ -39,10 +36,10 @@ export function SlotCard({ slot, side, onChoose, onResize }: SlotCardProps) {
     );
   }
 
-  const { name, type, sizes } = side.property;
+  const { name } = side.property;
   return (
-    <View className="grow rounded-card bg-muted px-3 pb-1.5" style={width}>
-      <Tap label={t('change', { slot: letter, name })} onPress={onChoose} className="grow gap-1 pb-1 pt-3">
+    <View className="grow rounded-card bg-muted px-3 pb-3" style={width}>
+      <Tap label={t('change', { slot: letter, name })} onPress={onChoose} className="grow gap-1 pb-2 pt-3">
         <View className="flex-row items-center justify-between">
           <Tag label={letter} tone={color} />
           <Icon name="search-outline" size={18} color="secondary" />
@@ -50,13 +47,9 @@ export function SlotCard({ slot, side, onChoose, onResize }: SlotCardProps) {
         <Text weight="heavy">{name}</Text>
       </Tap>
       {side.figures?.size ? (
-        <SheetChoice
+        <SizePicker
           label={t('sizeOf', { slot: letter })}
-          shown={format.area(side.figures.size)}
-          options={sizes.map(({ size }) => ({
-            value: size,
-            label: joinFacts(format.area(size), pyeongText(type, size, format)),
-          }))}
+          property={side.property}
           value={side.figures.size}
           onChange={onResize}
         />

@@ -24,23 +24,29 @@ export function comparisonChart(
     const { letter, ...look } = SLOT_LOOKS[slot];
     return { type: 'line', label: letter, ...look, points: trendPoints(trends[slot], 'price') };
   });
-  const gap = { label: t('gap'), color: 'body', points: between((a, b) => a - b) } as const;
-  const [gapsOfA, gapsOfB] = [gapsIn(trends.a.months), gapsIn(trends.b.months)];
-  const sharesGaps = JSON.stringify(gapsOfA) === JSON.stringify(gapsOfB);
-  const markedMonths = new Set(both.flatMap(({ marking }) => marking?.month ?? []));
-
-  return {
-    series: [
-      ...lines,
-      rebased ? { type: 'figure', ...gap } : { type: 'line', ...gap, thin: true, panel: gap.label },
-      {
+  // The chart would rebase a line of the gap too, so there the gap is only read out, as a percentage.
+  const gap: Series = rebased
+    ? {
         type: 'figure',
         label: t('premium'),
         color: 'body',
         unit: 'change',
         points: between((a, b) => changePct(b, a)),
-      },
-    ],
+      }
+    : {
+        type: 'line',
+        label: t('gap'),
+        color: 'body',
+        thin: true,
+        panel: t('gap'),
+        points: between((a, b) => a - b),
+      };
+  const [gapsOfA, gapsOfB] = [gapsIn(trends.a.months), gapsIn(trends.b.months)];
+  const sharesGaps = JSON.stringify(gapsOfA) === JSON.stringify(gapsOfB);
+  const markedMonths = new Set(both.flatMap(({ marking }) => marking?.month ?? []));
+
+  return {
+    series: [...lines, gap],
     gaps: sharesGaps
       ? gapsOfA
       : lines.flatMap(({ label }, at) =>

@@ -1,4 +1,5 @@
 import type { PropertyDetail, SizeDetail } from '@apt/contract/api/properties';
+import { max } from 'd3-array';
 import type { Slot } from '@/components/property/comparison';
 
 export interface Side {
@@ -14,3 +15,11 @@ export const SLOT_LOOKS = {
   a: { letter: 'A', color: 'accent', stroke: 'solid' },
   b: { letter: 'B', color: 'blue', stroke: 'dashed' },
 } as const;
+
+const SHARE_OF_BUSIEST = 0.1;
+
+/** The sizes worth opening on: the nearest size of all may be an odd unit, or one that is only let. */
+export function wellTraded(sizes: SizeDetail[]): SizeDetail[] {
+  const busiest = max(sizes, ({ dealCounts }) => dealCounts.sale) ?? 0;
+  return sizes.filter(({ dealCounts }) => dealCounts.sale >= busiest * SHARE_OF_BUSIEST);
+}

@@ -1,5 +1,6 @@
 import type { SizeDetail } from '@apt/contract/api/properties';
 import { View } from 'react-native';
+import { CallAgentButton } from '@/components/listings/CallAgentButton';
 import { openCompare } from '@/components/property/comparison';
 import { RoundButton, WideButton } from '@/components/ui';
 import { WatchButton } from '@/components/watch/WatchButton';
@@ -18,7 +19,14 @@ export function ActionBar({ propertyId, figures }: { propertyId: string; figures
     <View className="min-h-[52px] flex-row items-center gap-2">
       <WatchButton propertyId={propertyId} />
       <RoundButton icon="flag-outline" label={t('report')} onPress={() => reportError({ propertyId })} />
-      {figures?.listingCount ? <RoundButton {...compare} /> : <WideButton className="flex-1" {...compare} />}
+      {figures?.listingCount ? (
+        <>
+          <RoundButton {...compare} />
+          <CallAgentButton propertyId={propertyId} size={figures.size} />
+        </>
+      ) : (
+        <WideButton className="flex-1" {...compare} />
+      )}
     </View>
   );
 }

@@ -1,14 +1,13 @@
 import type { PropertyDetail, SizeDetail } from '@apt/contract/api/properties';
 import { isPricedByArea } from '@apt/contract/sizes';
-import { DEAL_KINDS } from '@apt/contract/vocabulary';
+import type { DealKind } from '@apt/contract/vocabulary';
 import { router } from 'expo-router';
 import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { RelatedNews } from '@/components/news/RelatedNews';
 import { openProperty } from '@/components/property/openProperty';
 import { PriceTrend } from '@/components/trends/PriceTrend';
-import { FigureGrid, LinkRow, Notice, StateMessage, Toggle } from '@/components/ui';
-import { useCommonText } from '@/i18n/common';
+import { FigureGrid, LinkRow, Notice, StateMessage } from '@/components/ui';
 import { useDetailText } from '@/i18n/detail';
 import { DealList } from './DealList';
 import { isHome } from './homes';
@@ -16,10 +15,14 @@ import { AnnouncedFigure, KeyFigures } from './KeyFigures';
 import { PriceHeadline } from './PriceHeadline';
 import { PriceLadder } from './PriceLadder';
 import { SimilarNearby } from './SimilarNearby';
-import { changeView, usePropertyView } from './usePropertyView';
 import { ZoneLink } from './ZoneLink';
 
-function WithoutDeals({ property, figures }: { property: PropertyDetail; figures?: SizeDetail }) {
+interface Subject {
+  property: PropertyDetail;
+  figures?: SizeDetail;
+}
+
+function WithoutDeals({ property, figures }: Subject) {
   const t = useDetailText();
   const { zone, id, address } = property;
   const isZone = zone !== null && zone.complexId !== id;
@@ -46,15 +49,12 @@ function WithoutDeals({ property, figures }: { property: PropertyDetail; figures
   );
 }
 
-export function PricesTab({ property, figures }: { property: PropertyDetail; figures?: SizeDetail }) {
+export function PricesTab({ property, figures, kind }: Subject & { kind: DealKind }) {
   const t = useDetailText();
-  const common = useCommonText();
-  const view = usePropertyView();
   // What lies below the chart waits one frame, so that the chart is drawn first.
   const isSettled = useDeferredValue(true, false);
   const { id, type, masked, zone, regionCode } = property;
   const traded = figures?.asOf ? figures : undefined;
-  const kind = (isHome(type) && (view.kind ?? DEAL_KINDS.find((each) => traded?.latest[each]))) || 'sale';
 
   return (
     <>
@@ -62,14 +62,6 @@ export function PricesTab({ property, figures }: { property: PropertyDetail; fig
         <View className="gap-2">
           {masked && <Notice tone="accent" message={t('masked')} />}
           <PriceHeadline propertyId={id} figures={traded} kind={kind} />
-          {isHome(type) && (
-            <Toggle
-              label={t('kind')}
-              options={DEAL_KINDS.map((value) => ({ value, label: common(value) }))}
-              value={kind}
-              onChange={(chosen) => changeView({ kind: chosen })}
-            />
-          )}
           <PriceTrend propertyId={id} size={traded.size} kind={kind} />
           {isPricedByArea(type) && <Notice message={t('byArea')} />}
         </View>

@@ -1,8 +1,10 @@
 import type { PropertyDetail, SizeDetail } from '@apt/contract/api/properties';
 import { isPricedByArea } from '@apt/contract/sizes';
+import { DEAL_KINDS } from '@apt/contract/vocabulary';
 import { useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { ForecastTab } from '@/components/forecast/ForecastTab';
+import { ListingsTab } from '@/components/listings/ListingsTab';
 import { RegistersTab } from '@/components/registers/RegistersTab';
 import { SchoolTab } from '@/components/schools/SchoolTab';
 import { AgeMark, TabStrip } from '@/components/ui';
@@ -10,9 +12,10 @@ import { useDetailText } from '@/i18n/detail';
 import { isHome } from './homes';
 import { PricesTab } from './PricesTab';
 import { PropertyFacts } from './PropertyFacts';
-import { SizePicker } from './SizePicker';
 import { changeView, DETAIL_TABS, usePropertyView, type DetailTab } from './usePropertyView';
+import { ViewControls } from './ViewControls';
 
+const ROOM_TO_PIN_TABS = 640;
 const TABS_OF_A_SIZE: DetailTab[] = ['prices', 'forecast', 'listings'];
 
 /** A tab that could never hold anything for this property is left out. */
@@ -37,10 +40,13 @@ export function PropertyTabs({ property, figures, updatedAt }: PropertyTabsProps
   const t = useDetailText();
   const view = usePropertyView();
   const scroller = useRef<ScrollView>(null);
+  const { height, fontScale } = useWindowDimensions();
   const tabs = tabsOf(property);
   const tab = tabs.find((offered) => offered === view.tab) ?? 'prices';
   const propertyId = property.id;
   const size = figures?.size ?? 0;
+  const hasLeases = isHome(property.type);
+  const kind = (hasLeases && view.kind) || (DEAL_KINDS.find((each) => figures?.latest[each]) ?? 'sale');
 
   function openTab(chosen: DetailTab): void {
     changeView({ tab: chosen });
@@ -48,7 +54,11 @@ export function PropertyTabs({ property, figures, updatedAt }: PropertyTabsProps
   }
 
   return (
-    <ScrollView ref={scroller} stickyHeaderIndices={[1]} tabIndex={0}>
+    <ScrollView
+      ref={scroller}
+      stickyHeaderIndices={height / fontScale >= ROOM_TO_PIN_TABS ? [1] : []}
+      tabIndex={0}
+    >
       <View className="px-5">
         <PropertyFacts property={property} />
         <AgeMark updatedAt={updatedAt} />
@@ -64,17 +74,18 @@ export function PropertyTabs({ property, figures, updatedAt }: PropertyTabsProps
             />
           )}
           {size > 0 && TABS_OF_A_SIZE.includes(tab) && (
-            <SizePicker
+            <ViewControls
               property={property}
-              value={size}
-              onChange={(chosen) => changeView({ size: chosen })}
+              size={size}
+              kind={hasLeases && tab === 'prices' ? kind : undefined}
             />
           )}
         </View>
       </View>
-      <View role="tabpanel" aria-label={t(tab)} className="gap-6 px-5 pb-6 pt-2">
-        {tab === 'prices' && <PricesTab property={property} figures={figures} />}
+      <View role="tabpanel" aria-label={t(tab)} className="gap-6 px-5 pb-6 pt-3">
+        {tab === 'prices' && <PricesTab property={property} figures={figures} kind={kind} />}
         {tab === 'forecast' && <ForecastTab propertyId={propertyId} size={size} />}
+        {tab === 'listings' && <ListingsTab propertyId={propertyId} size={size} />}
         {tab === 'school' && <SchoolTab propertyId={propertyId} />}
         {tab === 'registers' && <RegistersTab propertyId={propertyId} />}
       </View>
