@@ -1,5 +1,6 @@
 import type { PropertyDetail, SizeDetail } from '@apt/contract/api/properties';
 import type { DealKind, PropertyType } from '@apt/contract/vocabulary';
+import { sort } from 'd3-array';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Icon, Sheet, Tap, Text } from '@/components/ui';
@@ -95,7 +96,7 @@ export function SizePicker({
       </Tap>
       <Sheet open={open} title={label} onClose={() => setOpen(false)}>
         <View role="radiogroup" aria-label={label} className="gap-2">
-          {sizes.map((figures) => (
+          {sort(sizes, ({ latest }) => !latest[kind]).map((figures) => (
             <SizeOption
               key={figures.size}
               type={type}
