@@ -15,6 +15,12 @@ export interface Smoothing {
   usualBend: number;
 }
 
+/** An observation this many standard deviations from what was expected counts half. */
+const OUTLIER_DEVIATIONS = 3;
+
+export const robustWeight = (miss: number, variance: number): number =>
+  1 / (variance + (miss / OUTLIER_DEVIATIONS) ** 2);
+
 // Reused for each of the millions of observations.
 const TERM_KNOTS = [0, 0, 0, 0];
 const TERM_FACTORS = [NaN, NaN, NaN, NaN];

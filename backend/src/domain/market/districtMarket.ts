@@ -7,6 +7,7 @@ import { closePairs, fitFloorEffects, measureNoise } from './floors';
 import { fitDistrictCurve, fitDongCurve } from './priceIndex';
 import { monthsWithMarks, priceLinks, type PriceLinks } from './priceLinks';
 import type { Steps } from './steps';
+import { fitTilts, type LinkedDong } from './tilts';
 import { toEstimate, Valuation } from './valuation';
 import type { ErrorQuantiles, PriceBelief, PriceEstimate, PriceModel } from './valuation';
 
@@ -37,6 +38,10 @@ export interface DistrictMarket extends MarketIndex {
 const FLOOR_MONTHS = 60;
 const QUIET_MONTHS_INDEXED = 6;
 const USUAL_ERRORS: ErrorQuantiles = { low: -1.28, middle: 0, high: 1.28 };
+/** The share of last year's bias that is taken to last. */
+const LASTING_BIAS = 0.5;
+/** Past misses are measured against an index that has seen their month, so a little under a tenth is cut from each end. */
+const TAIL_SHARE = 0.09;
 const PRIOR_MISSES = 50;
 
 function usualNoise(type: PropertyType): number {
@@ -47,11 +52,11 @@ function usualNoise(type: PropertyType): number {
 function calibrate(misses: number[]): ErrorQuantiles {
   const trust = misses.length / (misses.length + PRIOR_MISSES);
   const at = (share: number, usual: number) => usual + trust * ((quantile(misses, share) ?? usual) - usual);
-  const middle = at(0.5, USUAL_ERRORS.middle) / 2;
+  const middle = at(0.5, USUAL_ERRORS.middle) * LASTING_BIAS;
   return {
-    low: Math.min(at(0.1, USUAL_ERRORS.low), middle - 0.5),
+    low: Math.min(at(TAIL_SHARE, USUAL_ERRORS.low), middle - 0.5),
     middle,
-    high: Math.max(at(0.9, USUAL_ERRORS.high), middle + 0.5),
+    high: Math.max(at(1 - TAIL_SHARE, USUAL_ERRORS.high), middle + 0.5),
   };
 }
 
@@ -82,15 +87,16 @@ export function* fitMarketIndex(
         (month) => month >= curve.first && month < curve.first + curve.values.length + QUIET_MONTHS_INDEXED,
       )
       .map((month) => ({ month, logLevel: Math.round(valueAt(curve, month) * 1e5) / 1e5 + 0 }));
-  const dongIndexes = new Map<string, IndexPoint[]>();
-  for (const [dong, links] of linksByDong) {
+  const dongs: (LinkedDong & { code: string })[] = [];
+  for (const [code, links] of linksByDong) {
     yield;
-    dongIndexes.set(dong, district ? toPoints(fitDongCurve(links, district)) : []);
+    if (district) dongs.push({ code, links, index: fitDongCurve(links, district) });
   }
+  const tilts = district && !isPricedByArea(type) ? yield* fitTilts(dongs, district) : [];
   return {
     districtIndex: district ? toPoints(district) : [],
-    dongIndexes,
-    model: { floorEffects, noise, errors: USUAL_ERRORS },
+    dongIndexes: new Map(dongs.map(({ code, index }) => [code, toPoints(index)])),
+    model: { floorEffects, noise, tilts, errors: USUAL_ERRORS },
     dealCount: sum(properties, ({ deals }) => deals.length),
   };
 }
@@ -120,7 +126,7 @@ export function* fitDistrictMarket(
   const beliefs = new Map<number, Record<'now' | 'yearAgo', Map<number, PriceBelief>>>();
   for (const { id, regionCode, deals } of properties) {
     yield;
-    const valuation = new Valuation(deals, curves.get(regionCode)!, fitted.model);
+    const valuation = new Valuation(deals, curves.get(regionCode) ?? curveThrough([]), fitted.model);
     const yearAgo = valuation.advanceTo(asOf - 12).beliefs();
     misses.push(valuation.missesUpTo(asOf));
     beliefs.set(id, { yearAgo, now: valuation.advanceTo(asOf).beliefs() });

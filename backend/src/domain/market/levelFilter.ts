@@ -1,5 +1,5 @@
 /** How far a size's log price wanders from the index in a year, as standard deviations. */
-const YEARLY_DRIFT = { wholeComplex: 0.04, similarSizes: 0.032, oneSize: 0.016 };
+const YEARLY_DRIFT = { wholeComplex: 0.055, similarSizes: 0.045, oneSize: 0.01 };
 /** How far a size's log price may lie from what its siblings' prices and its area suggest. */
 const FIRST_GUESS = { wholeComplex: 1, similarSizes: 0.14, oneSize: 0.03 };
 /** Sizes whose log areas differ by this much share 37% of their movement. */
@@ -8,7 +8,7 @@ const PRICE_PER_AREA_ELASTICITY = 0.7;
 /** Degrees of freedom of a deal's noise. Unmarked transfers within families make low outliers the commoner. */
 const TAIL = { below: 1.5, above: 10 };
 const SURPRISE_DEVIATIONS = 3;
-const SURPRISES_THAT_CONVINCE = 3;
+const SURPRISES_THAT_CONVINCE = 4;
 
 function covariances(logAreas: number[], parts: typeof YEARLY_DRIFT): Float64Array {
   const table = new Float64Array(logAreas.length ** 2);

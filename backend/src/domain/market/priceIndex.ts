@@ -1,18 +1,13 @@
 import { max, sort } from 'd3-array';
 import { valueAt, type Curve, type IndexPoint } from './curve';
-import { CurveFit, type Smoothing } from './curveFit';
+import { CurveFit, robustWeight, type Smoothing } from './curveFit';
 import type { PriceLinks } from './priceLinks';
 import type { Steps } from './steps';
 
 const ROUGH_SMOOTHING: Smoothing = { monthsPerKnot: 3, usualStep: 0.09, usualBend: 0.03 };
 const DISTRICT_SMOOTHING: Smoothing = { monthsPerKnot: 1, usualStep: 0.03, usualBend: 0.01 };
 const DONG_SMOOTHING: Smoothing = { monthsPerKnot: 6, usualStep: 0.008, usualBend: 0.015 };
-/** A link this many standard deviations from the fit counts half. */
-const OUTLIER_DEVIATIONS = 3;
 const MARKET_VARIANCE_PER_MONTH = 0.04 ** 2;
-
-const robustWeight = (miss: number, variance: number): number =>
-  1 / (variance + (miss / OUTLIER_DEVIATIONS) ** 2);
 
 /** A district's log price level by month. Null when no size has traded in two months. */
 export function* fitDistrictCurve(linksByDong: PriceLinks[]): Steps<Curve | null> {

@@ -5,26 +5,29 @@ import { middleOf } from './numbers';
 /** Changes in a size's log price between two months in which it traded. There are millions, so none is an object. */
 export class PriceLinks {
   readonly span = { first: Infinity, last: -Infinity };
+  /** A link's series is its position among these sizes, laid end to end. */
+  readonly properties: { deals: LiveDeal[]; sizes: number[] }[] = [];
   private readonly numbers: Float32Array;
   private used = 0;
 
   constructor(capacity: number) {
-    this.numbers = new Float32Array(4 * capacity);
+    this.numbers = new Float32Array(5 * capacity);
   }
 
-  add(from: number, to: number, change: number, variance: number): void {
+  add(from: number, to: number, change: number, variance: number, series: number): void {
     this.numbers[this.used++] = from;
     this.numbers[this.used++] = to;
     this.numbers[this.used++] = change;
     this.numbers[this.used++] = variance;
+    this.numbers[this.used++] = series;
     this.span.first = Math.min(this.span.first, from);
     this.span.last = Math.max(this.span.last, to);
   }
 
   forEach(visit: PriceLinks['add']): void {
     const { numbers } = this;
-    for (let at = 0; at < this.used; at += 4)
-      visit(numbers[at]!, numbers[at + 1]!, numbers[at + 2]!, numbers[at + 3]!);
+    for (let at = 0; at < this.used; at += 5)
+      visit(numbers[at]!, numbers[at + 1]!, numbers[at + 2]!, numbers[at + 3]!, numbers[at + 4]!);
   }
 }
 
@@ -89,6 +92,7 @@ export function priceLinks(
   noise: number,
 ): PriceLinks {
   const links = new PriceLinks(2 * sum(dealsByProperty, (deals) => deals.length));
+  let series = 0;
 
   function link(from: TradedMonth, to: TradedMonth): void {
     // Where only one month has marks, both keep all their rows: like is compared with like.
@@ -99,17 +103,23 @@ export function priceLinks(
     const variance =
       noise ** 2 * (1 / before.deals + 1 / after.deals + SHARED_NOISE) +
       OWN_DRIFT_PER_MONTH * (to.month - from.month);
-    links.add(from.month, to.month, after.logPrice - before.logPrice, variance);
+    links.add(from.month, to.month, after.logPrice - before.logPrice, variance, series);
   }
 
-  for (const ofSize of dealsByProperty.flatMap((deals) => [...bySize(deals, isWholeDeal).values()])) {
-    const months = tradedMonths(ofSize);
+  function linkAll(months: TradedMonth[]): void {
     for (let position = 1, far = -1; position < months.length; position++) {
       const current = months[position]!;
       while (months[far + 1]!.month <= current.month - LONG_LINK_MONTHS) far++;
       link(months[position - 1]!, current);
       if (far >= 0 && far < position - 1) link(months[far]!, current);
     }
+    series++;
+  }
+
+  for (const deals of dealsByProperty) {
+    const sizes = bySize(deals, isWholeDeal);
+    links.properties.push({ deals, sizes: [...sizes.keys()] });
+    for (const ofSize of sizes.values()) linkAll(tradedMonths(ofSize));
   }
   return links;
 }

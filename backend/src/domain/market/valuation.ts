@@ -4,6 +4,7 @@ import { bySize, setsPriceLevel, type LiveDeal } from './deals';
 import { floorBanding, type FloorEffects } from './floors';
 import { LevelFilter } from './levelFilter';
 import { middleOf, roundEstimate } from './numbers';
+import { loadingOf, traitsOf, type Tilt } from './tilts';
 
 /** A size with no deal of its own in this long gets no price. */
 export const EVIDENCE_MONTHS = 96;
@@ -13,8 +14,11 @@ const DEALS_FOR_TYPICAL_FLOOR = 40;
 const BUSY_DAYS_BETWEEN_DEALS = 18;
 const FIRST_DAYS_BETWEEN_DEALS = 120;
 /** The filter's noise has heavy tails, so its core is narrower than the measured deviation. */
-const CORE_NOISE = 0.55;
-const MONTHLY_MARKET_VARIANCE = 0.01 ** 2;
+const CORE_NOISE = 0.8;
+const NOISE_PER_THINNESS = 0.5;
+const MONTHS_TO_END = 0.5;
+const SLOPE_MONTHS = 2;
+const MONTHLY_MARKET_VARIANCE = 0.03 ** 2;
 
 /** Where past deals fell around their estimates: the 10th, 50th and 90th percentiles, in standard deviations. */
 export interface ErrorQuantiles {
@@ -27,6 +31,7 @@ export interface ErrorQuantiles {
 export interface PriceModel {
   floorEffects: FloorEffects;
   noise: number;
+  tilts: Tilt[];
   errors: ErrorQuantiles;
 }
 
@@ -53,6 +58,7 @@ interface SizeState {
   filter: LevelFilter;
   slot: number;
   typicalFloorEffect: number;
+  loadings: number[];
   lastMonth: number;
 }
 
@@ -81,6 +87,7 @@ export class Valuation {
     this.bandOf = floorBanding(this.deals);
     const dealsBySize = bySize(this.deals);
     const sizes = sort(dealsBySize.keys());
+    const traits = traitsOf(this.deals, index);
     for (let start = 0; start < sizes.length; start += MOST_SIBLINGS) {
       const siblings = sizes.slice(start, start + MOST_SIBLINGS);
       const filter = new LevelFilter(siblings, model.noise);
@@ -91,7 +98,8 @@ export class Valuation {
             .slice(-DEALS_FOR_TYPICAL_FLOOR)
             .map((deal) => this.floorEffect(deal)),
         );
-        this.sizes.set(size, { filter, slot, typicalFloorEffect, lastMonth: -1 });
+        const loadings = model.tilts.map(({ usual }, trait) => loadingOf(traits(size)[trait]!, usual));
+        this.sizes.set(size, { filter, slot, typicalFloorEffect, loadings, lastMonth: -1 });
       });
     }
   }
@@ -107,7 +115,7 @@ export class Valuation {
       if (days > 0) this.daysBetweenDeals += 0.1 * (days - this.daysBetweenDeals);
 
       const floorEffect = this.floorEffect(deal) - state.typicalFloorEffect;
-      const level = Math.log(deal.price) - floorEffect - valueAt(this.index, deal.month);
+      const level = Math.log(deal.price) - floorEffect - this.marketLevel(state, deal.month);
       const expected = filter.levels[slot]!;
       filter.observe(deal.day, slot, level, (CORE_NOISE * this.noise()) ** 2);
       state.lastMonth = deal.month;
@@ -121,7 +129,7 @@ export class Valuation {
     if (!state || state.lastMonth <= this.month - EVIDENCE_MONTHS) return null;
     const levelVariance = state.filter.varianceOn(firstDayAfter(this.month), state.slot);
     return {
-      logPrice: state.filter.levels[state.slot]! + valueAt(this.index, this.month),
+      logPrice: state.filter.levels[state.slot]! + this.marketAtEnd(state),
       deviation: Math.sqrt(levelVariance + this.noise() ** 2 + MONTHLY_MARKET_VARIANCE),
     };
   }
@@ -158,7 +166,7 @@ export class Valuation {
 
     const belief = this.belief(size);
     if (!belief) return [];
-    const toNow = valueAt(this.index, month) + this.model.errors.middle * belief.deviation;
+    const toNow = this.marketAtEnd(state) + this.model.errors.middle * belief.deviation;
     let remaining = 1;
     return steps.reverse().map(({ deal, level, gain }) => {
       const weight = remaining * gain;
@@ -176,6 +184,22 @@ export class Valuation {
     });
   }
 
+  /** The index, tilted for homes like this size. */
+  private marketLevel({ loadings }: SizeState, month: number): number {
+    let level = valueAt(this.index, month);
+    for (let trait = 0; trait < loadings.length; trait++)
+      level += loadings[trait]! * valueAt(this.model.tilts[trait]!, month);
+    return level;
+  }
+
+  /** An index speaks for the middle of its month, so its recent slope is followed to the end. */
+  private marketAtEnd(state: SizeState): number {
+    const level = this.marketLevel(state, this.month);
+    return (
+      level + (MONTHS_TO_END * (level - this.marketLevel(state, this.month - SLOPE_MONTHS))) / SLOPE_MONTHS
+    );
+  }
+
   private floorEffect(deal: LiveDeal): number {
     return this.model.floorEffects[this.bandOf(deal)]!;
   }
@@ -183,6 +207,6 @@ export class Valuation {
   /** Where deals are rare, buyers have little to go by and prices scatter more. */
   private noise(): number {
     const thinness = Math.max(0, Math.log(this.daysBetweenDeals / BUSY_DAYS_BETWEEN_DEALS));
-    return this.model.noise * (1 + 0.4 * thinness);
+    return this.model.noise * (1 + NOISE_PER_THINNESS * thinness);
   }
 }
