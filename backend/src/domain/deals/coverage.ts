@@ -1,4 +1,4 @@
-import { addDays, lastDayOf, monthOf } from '@apt/contract/dates';
+import { addDays, addMonths, lastDayOf, monthOf, monthsBetween } from '@apt/contract/dates';
 import type { DealKind, PropertyType } from '@apt/contract/vocabulary';
 import { group, max } from 'd3-array';
 import { kindsOf, typesOf, type Book } from './book';
@@ -27,19 +27,31 @@ const FIRST_RENT_MONTH = '2011-01';
 /** The parties had 60 days to report a deal until February 2020, and have had 30 since. */
 const reportingEnds = (month: string): string => addDays(lastDayOf(month), month <= '2020-02' ? 60 : 30);
 
-function stateOf(all: Statement[], newestAsOf: string): CoveredMonth['state'] | undefined {
+/** An empty answer may be a fault of the source, and vouches for no date. */
+const vouches = ({ days, digest, overrules }: Statement): boolean =>
+  days > 0 && (digest !== null || overrules);
+
+/**
+ * A file's latest date says only that it was not downloaded before then. The end of one past year's file is not still
+ * being reported if the next year's file follows it, or if the data goes on for over a year.
+ */
+function presumedAsOf(month: string, byMonth: Map<string, Statement[]>, newestAsOf = ''): string | undefined {
+  if (monthOf(newestAsOf) > addMonths(month, 12)) return newestAsOf;
+  const following = monthsBetween(month, addMonths(month, 3)).flatMap((next) => byMonth.get(next) ?? []);
+  return max(following.filter(vouches), ({ asOf }) => asOf);
+}
+
+function stateOf(all: Statement[], presumed?: string): CoveredMonth['state'] | undefined {
   const { month, trade } = all[0]!;
   const hasRows = all.some(({ digest }) => digest);
   if (!hasRows && trade === 'rent' && month < FIRST_RENT_MONTH) return undefined;
 
-  // An empty answer for a month that has deals is a fault, and vouches for nothing.
-  const scoped = all.filter(({ days, digest, overrules }) => days && (digest || overrules || !hasRows));
-  // A file's latest date says only that it was not downloaded before then, as with a file of one past year.
-  const asOf = max(scoped, (statement) => (statement.dating === 'inferred' ? newestAsOf : statement.asOf));
+  const scoped = hasRows ? all.filter(vouches) : all;
+  const asOf = max(scoped, (statement) => (statement.dating === 'inferred' && presumed) || statement.asOf);
   if (asOf === undefined) return 'partial';
 
   const covered = scoped.reduce((bits, { days }) => bits | days, 0);
-  const elapsed = month === monthOf(newestAsOf) ? dayBits(1, Number(newestAsOf.slice(8))) : wholeMonth(month);
+  const elapsed = month === monthOf(asOf) ? dayBits(1, Number(asOf.slice(8))) : wholeMonth(month);
   if (elapsed & ~covered) return 'partial';
   return asOf < reportingEnds(month) ? 'provisional' : 'complete';
 }
@@ -53,9 +65,10 @@ export function coverageOf(
   const localGaps = gaps.filter(({ regionCode }) => districtCode.startsWith(regionCode));
   const covered: CoveredMonth[] = [];
   for (const [trade, ofTrade] of group(statements, (statement) => statement.trade)) {
-    const newestAsOf = max(ofTrade, ({ asOf }) => asOf)!;
-    for (const [month, ofMonth] of group(ofTrade, (statement) => statement.month)) {
-      const state = stateOf(ofMonth, newestAsOf);
+    const newestAsOf = max(ofTrade.filter(vouches), ({ asOf }) => asOf);
+    const byMonth = group(ofTrade, (statement) => statement.month);
+    for (const [month, ofMonth] of byMonth) {
+      const state = stateOf(ofMonth, presumedAsOf(month, byMonth, newestAsOf));
       if (!state) continue;
       // A gap describes files. A sync has since read the month from its source.
       const synced = ofMonth.some(({ dating, overrules }) => dating === 'sync' && overrules);

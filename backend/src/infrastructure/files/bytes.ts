@@ -6,7 +6,7 @@ import { Refusal, refusedFile } from '../../domain/refusal';
 import { limitBytes } from './limits';
 
 const GZIP_MAGIC = Buffer.from([0x1f, 0x8b]);
-const CHUNK_BYTES = 64 * 1024;
+export const CHUNK_BYTES = 64 * 1024;
 
 /** The file's bytes, gunzipped if need be. `onRead` hears how much of the stored file has been read. */
 export async function* unpackedBytes(

@@ -9,7 +9,7 @@ export interface Row {
 
 const DELIMITERS = [',', '\t', ';', '|'];
 const LONGEST_ROW = 1_000_000;
-export const PREVIEW_ROWS = 60;
+const PREVIEW_ROWS = 60;
 
 /** Put on a line after some text, it comes out as a row of its own only if every quote was closed. */
 const END_MARK = '\uFFFF';
@@ -46,11 +46,9 @@ export async function* delimitedRows(text: AsyncIterable<string>, delimiter: str
   let unfinished = '';
   for await (const piece of wholeLines(text)) {
     const lines = unfinished + piece;
-    const rows = format.parseRows(lines + END_MARK.repeat(2));
-    const last = rows.pop()!;
-    const openCell = last.pop()!;
-    // The parser takes the last character of a cell that was left open for its closing quote.
-    unfinished = openCell === END_MARK.repeat(2) ? '' : format.formatRow([...last, openCell]).slice(0, -2);
+    const rows = format.parseRows(lines + END_MARK);
+    const last = format.formatRow(rows.pop()!);
+    unfinished = last.slice(0, last.lastIndexOf(END_MARK));
     if (unfinished.length > LONGEST_ROW) break;
 
     const hasTallRows = countBreaks(lines) > rows.length;

@@ -10,6 +10,8 @@ export const FILE_LIMITS = {
   table: 1024 * MB,
   /** XML or JSON once unpacked. It is held in memory. */
   document: 128 * MB,
+  /** The XML within an xlsx file. */
+  workbook: 256 * MB,
 };
 
 export const tooLarge = (what: string, limit: number): Refusal =>

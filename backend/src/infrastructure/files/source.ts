@@ -1,11 +1,12 @@
 import { buffer, text } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import { refusedFile } from '../../domain/refusal';
-import { firstBytes, unpackedBytes } from './bytes';
-import { delimitedRows, PREVIEW_ROWS, previewDelimited, type Row } from './delimited';
+import { CHUNK_BYTES, firstBytes, unpackedBytes } from './bytes';
+import { delimitedRows, previewDelimited, type Row } from './delimited';
 import { FILE_LIMITS } from './limits';
-import { isWorkbook, workbookRows } from './workbook';
+import { isWorkbook, workbookAsCsv } from './workbook';
 
 /** A file to import, whatever its packing and encoding. */
 export interface Source {
@@ -25,14 +26,16 @@ async function* decode(bytes: AsyncIterable<Buffer>, encoding: string): AsyncGen
 }
 
 async function openWorkbook(path: string): Promise<Source> {
-  const sheet = await workbookRows(await buffer(unpackedBytes(path, FILE_LIMITS.document)));
+  const table = await workbookAsCsv(await buffer(unpackedBytes(path, FILE_LIMITS.document)));
+  async function* pieces(): AsyncGenerator<string> {
+    for (let at = 0; at < table.length; at += CHUNK_BYTES)
+      yield await setImmediate(table.slice(at, at + CHUNK_BYTES));
+  }
   return {
     path,
     head: '',
-    preview: sheet.slice(0, PREVIEW_ROWS),
-    async *rows() {
-      yield sheet.map((cells, index) => ({ line: index + 1, cells }));
-    },
+    preview: previewDelimited(table.slice(0, CHUNK_BYTES)).rows,
+    rows: () => delimitedRows(pieces(), ','),
     text: () => Promise.reject(refusedFile('A workbook can hold only a table')),
   };
 }

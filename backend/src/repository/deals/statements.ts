@@ -1,5 +1,5 @@
-import { eq, getTableColumns, notExists } from 'drizzle-orm';
-import { union } from 'drizzle-orm/pg-core';
+import { and, eq, exists, getTableColumns, gt, lte, notExists } from 'drizzle-orm';
+import { alias, union } from 'drizzle-orm/pg-core';
 import type { Book } from '../../domain/deals/book';
 import type { Sheet } from '../../domain/deals/sheet';
 import type { Statement } from '../../domain/deals/statement';
@@ -38,6 +38,30 @@ export async function readSheets(db: Db, digests: string[]): Promise<Map<string,
 export async function deleteUnusedSheets(db: Db): Promise<void> {
   const users = db.select().from(dealStatements).where(eq(dealStatements.digest, dealSheets.digest));
   await db.delete(dealSheets).where(notExists(users));
+}
+
+/** Deletes what syncs said of each page before the last full reading made by `settledBy`. */
+export async function deleteOverruledSyncs(db: Db, book: Book, settledBy: string): Promise<void> {
+  const { trade, month, importId, dating } = dealStatements;
+  const later = alias(dealStatements, 'later');
+  const overruling = and(
+    inBook(later, book),
+    eq(later.trade, trade),
+    eq(later.month, month),
+    gt(later.importId, importId),
+    eq(later.dating, 'sync'),
+    eq(later.overrules, true),
+    lte(later.asOf, settledBy),
+  );
+  await db
+    .delete(dealStatements)
+    .where(
+      and(
+        inBook(dealStatements, book),
+        eq(dating, 'sync'),
+        exists(db.select().from(later).where(overruling)),
+      ),
+    );
 }
 
 export const listBooksWithStatements = (db: Db): Promise<Book[]> =>

@@ -1,3 +1,4 @@
+import { vacuumTables } from '../../repository/upkeep';
 import type { Capability } from '../capability';
 import { refreshFigures } from '../figures/refreshFigures';
 import type { Services } from '../services';
@@ -13,5 +14,10 @@ async function finishInterruptedWork(services: Services): Promise<void> {
 export const importsCapability: Capability = {
   jobs: [
     { name: 'finish-interrupted-work', schedule: '17 * * * *', atStart: true, run: finishInterruptedWork },
+    {
+      name: 'vacuum',
+      schedule: '50 3 * * *',
+      run: async ({ db, embedded }) => (embedded ? vacuumTables(db) : undefined),
+    },
   ],
 };

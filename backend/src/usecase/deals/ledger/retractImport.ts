@@ -2,10 +2,12 @@ import { group } from 'd3-array';
 import { NO_EVIDENCE, witness, type Sighting } from '../../../domain/complexes/sighting';
 import { appearancesIn } from '../../../domain/deals/sheet';
 import type { Statement } from '../../../domain/deals/statement';
+import { Refusal } from '../../../domain/refusal';
 import { readComplexLists } from '../../../repository/deals/sightings';
 import { deleteTestimony, listBooksOfImport, readSheets } from '../../../repository/deals/statements';
 import type { Publish } from '../../imports/importer';
 import type { Services } from '../../services';
+import { lastSettledDay } from '../forgetOverruled';
 import { witnessList } from './enterComplexes';
 import { openBook, type OpenBook } from './openBook';
 import { reviseBook } from './reviseBook';
@@ -43,6 +45,9 @@ export async function retractImport(services: Services, importId: number): Promi
   const revision = await Revision.open(services);
   await revision.forEachBook(books, async (book) => {
     const before = await openBook(revision, book);
+    const own = before.statements.find((statement) => statement.importId === importId);
+    if (own?.dating === 'sync' && own.asOf <= lastSettledDay(services))
+      throw new Refusal('conflict', 'A sync of a month ago or more can no longer be undone');
     const statements = before.statements.filter((statement) => statement.importId !== importId);
     await reviseBook(before, { statements, sightings: await sightingsWithout(importId, before, statements) });
   });
