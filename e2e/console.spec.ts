@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { daysAgo, listingFeed } from '../backend/test/accounts/homes';
 import { salesCsv } from '../backend/test/support/dealFiles';
 import { button, chooseInConsole, largestComplex, openConsole, signedInUser } from './support/accounts';
 import { expect, expectAccessible, test } from './support/test';
@@ -10,15 +11,13 @@ const rowWith = (page, text) => page.getByRole('row').filter({ hasText: text });
 
 async function upload(page, files) {
   await goTo(page, 'Imports');
-  await page
-    .getByLabel('Files')
-    .setInputFiles(
-      Object.entries(files).map(([name, text]) => ({
-        name,
-        mimeType: 'text/csv',
-        buffer: Buffer.from(text),
-      })),
-    );
+  await page.getByLabel('Files').setInputFiles(
+    Object.entries(files).map(([name, text]) => ({
+      name,
+      mimeType: 'text/csv',
+      buffer: Buffer.from(text),
+    })),
+  );
   await button(page, 'Upload').click();
 }
 
@@ -114,4 +113,23 @@ test('the data team uploads, corrects, fills in, merges and undoes, and each cha
     await expect(rowWith(page, change)).toContainText('done');
   await expect(rowWith(page, 'fruit.csv')).toContainText('refused');
   await expectAccessible(page);
+});
+
+test('the data team sees a failing news feed, and releases a held partner feed', async ({
+  page,
+  demo,
+  startEmpty,
+}) => {
+  const server = await startEmpty({ NEWS_FEEDS: `${demo.url}/api/v1/no-such-feed` });
+  const home = { name: '가람마을', lot: '901' };
+  await server.upload(salesCsv([home]));
+  await server.upload(listingFeed(home, daysAgo(1), 12));
+  await server.upload(listingFeed(home, daysAgo(0), 2));
+
+  page.on('dialog', (question) => question.accept());
+  await openConsole(page, server, '#health');
+  await expect(rowWith(page, 'no-such-feed')).toContainText(/failing.*404/);
+  await expectAccessible(page);
+  await button(rowWith(page, 'held'), 'Release').click();
+  await expect(rowWith(page, 'current')).toContainText(daysAgo(0));
 });

@@ -4,7 +4,7 @@ import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { leasesCsv, salesCsv } from '../support/dealFiles';
 import { serverForSuite } from '../support/testServer';
 import { collectPushes, newUser, registerDevice } from '../support/users';
-import { daysAgo, importHomes } from './homes';
+import { daysAgo, importHomes, listingFeed } from './homes';
 
 const server = serverForSuite({ LOG_LEVEL: 'silent' });
 let home, user, watch;
@@ -59,6 +59,17 @@ describe('an alert', () => {
     await user.patch(`/watches/${watch.id}`, { notifyDeals: false });
     await sell({});
     expect((await inbox()).total).toBe(0);
+  });
+
+  it('is raised when the number of listings changes, while that toggle is on', async () => {
+    await user.patch(`/watches/${watch.id}`, { notifyListings: false });
+    await server.upload(listingFeed(home, daysAgo(2), 3));
+    await user.patch(`/watches/${watch.id}`, { notifyListings: true });
+    await server.upload(listingFeed(home, daysAgo(1), 4));
+    await server.upload(listingFeed(home, daysAgo(0), 4));
+    expect((await inbox()).items).toMatchObject([
+      { kind: 'listing', body: `${home.name}: 매물이 3개에서 4개로 늘었어요` },
+    ]);
   });
 
   it('stands or falls with its deal', async () => {

@@ -12,3 +12,18 @@ export async function importHomes(server, count = 1) {
   const { items } = (await server.get('/properties', { limit: '500' })).body;
   return homes.map((home) => ({ ...home, id: items.find(({ name }) => name === home.name).id }));
 }
+
+export const listingFeed = ({ name, lot }, date, count) =>
+  JSON.stringify({
+    partner: `제휴사 ${lot}`,
+    date,
+    listings: Array.from({ length: count }, (_, index) => ({
+      id: String(index),
+      region: '서울특별시 강남구 대치동',
+      name,
+      kind: 'sale',
+      areaM2: 84.97,
+      floor: index + 1,
+      price: 72_000,
+    })),
+  });

@@ -1,8 +1,18 @@
+import { listPartners, releaseFeed, type PartnerFeed } from '@apt/contract/api/console';
 import { listFeedHealth } from '@apt/contract/api/feeds';
-import { Tag, Verbatim, When } from '../parts/cells';
+import { useChange } from '../api';
+import { amount, Tag, Verbatim, When } from '../parts/cells';
+import { Failure } from '../parts/Notice';
 import { ListTable } from '../parts/Table';
 
-const TONES = { waiting: 'neutral', ok: 'good', failing: 'bad' } as const;
+const TONES = {
+  waiting: 'neutral',
+  ok: 'good',
+  failing: 'bad',
+  current: 'good',
+  expired: 'bad',
+  held: 'attention',
+} as const;
 
 function PolledFeeds() {
   return (
@@ -35,6 +45,45 @@ function PolledFeeds() {
   );
 }
 
+function Partners() {
+  const release = useChange(releaseFeed);
+
+  function askToRelease({ id, partner }: PartnerFeed) {
+    if (confirm(`Release this feed of ${partner}? The listings that it lacks will be withdrawn.`))
+      release.mutate({ params: { id } });
+  }
+
+  return (
+    <>
+      <h2>Listing partners</h2>
+      <Failure error={release.error} />
+      <ListTable
+        label="Listing partners"
+        endpoint={listPartners}
+        request={{ query: {} }}
+        empty="No partner has sent listings."
+        columns={{
+          Partner: ({ partner }) => partner,
+          'Feed date': ({ date }) => <time>{date}</time>,
+          Adverts: ({ advertCount }) => amount(advertCount),
+          Status: ({ status }) => <Tag tone={TONES[status]}>{status}</Tag>,
+          Action: (feed) =>
+            feed.status === 'held' && (
+              <button type="button" disabled={release.isPending} onClick={() => askToRelease(feed)}>
+                Release
+              </button>
+            ),
+        }}
+      />
+    </>
+  );
+}
+
 export function Health() {
-  return <PolledFeeds />;
+  return (
+    <>
+      <PolledFeeds />
+      <Partners />
+    </>
+  );
 }

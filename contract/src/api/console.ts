@@ -118,3 +118,29 @@ export const takeBackImport = endpoint({
   access: 'operator',
   params: idParams,
 });
+
+const partnerFeed = z.object({
+  id: z.string(),
+  partner: z.string(),
+  date: isoDate,
+  advertCount: z.number().int(),
+  status: z.enum(['current', 'expired', 'held']),
+});
+export type PartnerFeed = z.infer<typeof partnerFeed>;
+
+export const listPartners = endpoint({
+  method: 'get',
+  path: '/admin/partner-feeds',
+  summary: "Each listing partner's latest accepted feed, and its held ones",
+  access: 'operator',
+  query: z.object(offsetPaging),
+  response: pageOf(partnerFeed),
+});
+
+export const releaseFeed = endpoint({
+  method: 'post',
+  path: '/admin/partner-feeds/:id/release',
+  summary: 'Accepts a held feed, and answers once figures are up to date',
+  access: 'operator',
+  params: idParams,
+});

@@ -1,10 +1,11 @@
 import { Readable } from 'node:stream';
+import type { PartnerFeed } from '@apt/contract/api/console';
 import { koreanDate } from '@apt/contract/dates';
 import { group } from 'd3-array';
 import { partnersReporting } from '../../domain/listings/calendar';
 import { found } from '../../domain/refusal';
 import { FILE_LIMITS } from '../../infrastructure/files/limits';
-import { readFeedCalendar, readFeedHeadings, type FeedHeading } from '../../repository/listings/feeds';
+import { readFeedCalendar, readFeedHeadings } from '../../repository/listings/feeds';
 import { noteChanges } from '../../repository/system';
 import { pollFeeds } from '../feeds/pollFeeds';
 import { refreshFigures } from '../figures/refreshFigures';
@@ -12,11 +13,6 @@ import { importStream } from '../imports/importStream';
 import { IMPORT_LOCK } from '../imports/runImport';
 import type { Services } from '../services';
 import { reviseHistories } from './reviseHistories';
-
-export interface PartnerFeed extends Pick<FeedHeading, 'partner' | 'date' | 'advertCount'> {
-  id: string;
-  status: 'current' | 'expired' | 'held';
-}
 
 /** Each partner's latest accepted feed, and its held ones. */
 export async function listPartnerFeeds({ db, now }: Services): Promise<PartnerFeed[]> {

@@ -7,9 +7,12 @@ import {
   joinProperties,
   listImports,
   listIncomplete,
+  listPartners,
+  releaseFeed,
   takeBackImport,
   type EnteredDeal,
 } from '@apt/contract/api/console';
+import { slicePage } from '@apt/contract/paging';
 import type { StoredDeal } from '../../../domain/deals/deal';
 import { readAuditLog } from '../../../usecase/console/auditLog';
 import { incompleteAsCsv, readIncomplete } from '../../../usecase/console/incompleteProperties';
@@ -17,6 +20,7 @@ import { readPastImports } from '../../../usecase/console/pastImports';
 import { addDeal, correctDeal } from '../../../usecase/deals/editDeals';
 import { mergeProperties, type MergedProperties } from '../../../usecase/deals/mergeProperties';
 import { undoImport } from '../../../usecase/imports/undoImport';
+import { listPartnerFeeds, releaseHeldFeed } from '../../../usecase/listings/partnerFeeds';
 import { route } from '../route';
 
 function toEnteredDeal({
@@ -66,5 +70,7 @@ export const consoleRoutes = [
   }),
   route(listImports, ({ services, query }) => readPastImports(services, query)),
   route(takeBackImport, ({ services, params }) => undoImport(services, params.id)),
+  route(listPartners, async ({ services, query }) => slicePage(await listPartnerFeeds(services), query)),
+  route(releaseFeed, ({ services, params }) => releaseHeldFeed(services, params.id)),
   route(listAuditEntries, ({ services, query }) => readAuditLog(services, query)),
 ];
