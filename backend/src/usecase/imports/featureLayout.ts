@@ -40,7 +40,7 @@ export function featureLayout<Schema extends z.ZodObject>(schema: Schema): Table
       const collection = featureCollection.safeParse(await readJson(source));
       if (!collection.success) throw refusedFile('The file is not a GeoJSON FeatureCollection');
       const records = collection.data.features.flatMap((feature, index) =>
-        run.attempt(index + 1, () => toRecord(parseOrRefuse(row, feature) as z.output<Schema>)),
+        run.attempt(index + 1, () => toRecord(parseOrRefuse(row, feature) as z.output<Schema>, index + 1)),
       );
       run.refuseIfNoneOf(records.length);
       return records;
