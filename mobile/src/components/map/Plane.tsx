@@ -1,16 +1,16 @@
 import type { PropsWithChildren } from 'react';
-import { Platform, StyleSheet, type ViewStyle } from 'react-native';
+import { Platform } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 import { offsetFrom, type Camera } from './camera';
 
-const OWN_LAYER = { willChange: 'transform' } as ViewStyle;
+/** A browser then moves it without painting it again. */
+export const moving = {
+  position: 'absolute',
+  ...Platform.select({ web: { willChange: 'transform' } }),
+} as const;
 
-export const { moving, pivot } = StyleSheet.create({
-  /** A browser then moves it without painting it again. */
-  moving: { position: 'absolute', ...(Platform.OS === 'web' && OWN_LAYER) },
-  /** Views scale about their middle, so this one is a speck on the origin. */
-  pivot: { left: -1, top: -1, width: 2, height: 2 },
-});
+/** Views scale about their middle, so this one is a speck on the origin. */
+export const pivot = { left: -1, top: -1, width: 2, height: 2 };
 
 interface PlaneProps {
   /** The camera for which the children were drawn. They are positioned from its middle. */
