@@ -22,19 +22,20 @@ export interface TrainedOutlooks {
 }
 
 export const USUAL_ORIGIN_MONTH = 6;
-/** Beyond this many sales, past sizes are sampled, so that training fits in memory for the whole country. */
-const SALES_LEARNT_IN_FULL = 500_000;
+
+/** Beyond this many sales, past sizes are sampled, so that the whole country fits in memory. */
+export const SALES_OBSERVED = { training: 500_000, backtest: 2_000_000 };
 
 /** One a year, in a month from 1 to 12, for as long as a year's outcome is known. */
 export function pastOrigins(
   firstMonth: number,
   asOf: number,
-  totalSales: number,
+  sample: number,
   monthOfYear = USUAL_ORIGIN_MONTH,
 ): Origin[] {
   return range(firstMonth + 12, asOf - 11)
     .filter((month) => month % 12 === monthOfYear - 1)
-    .map((month) => ({ month, sample: Math.min(1, SALES_LEARNT_IN_FULL / totalSales) }));
+    .map((month) => ({ month, sample }));
 }
 
 const provinceOf = ({ districtCode }: DistrictMoment): string => districtCode.slice(0, 2);

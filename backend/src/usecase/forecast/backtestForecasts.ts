@@ -2,7 +2,7 @@ import { sum } from 'd3-array';
 import { scoreForecasts, type HorizonAccuracy } from '../../domain/forecast/backtest';
 import { toDealRecords } from '../../domain/forecast/dealRecord';
 import { observeDistrict, type DistrictMoment } from '../../domain/forecast/observe';
-import { pastOrigins, replayMoments } from '../../domain/forecast/outlook';
+import { pastOrigins, replayMoments, SALES_OBSERVED } from '../../domain/forecast/outlook';
 import type { PricedKind } from '../../domain/market/deals';
 import { historiesOf } from '../../domain/market/districtFigures';
 import { fitMarketIndex, historiesUpTo } from '../../domain/market/districtMarket';
@@ -24,7 +24,7 @@ export async function backtestForecasts(
   const { db } = services;
   const markets = await apartmentMarkets(services);
   const sites = await loadSites(db, 'apartment');
-  const totalSales = sum(markets, ({ dealCount }) => dealCount);
+  const sample = SALES_OBSERVED.backtest / sum(markets, ({ dealCount }) => dealCount);
 
   let done = 0;
   const moments = await inTurns(markets, async (market) => {
@@ -40,7 +40,7 @@ export async function backtestForecasts(
     }
 
     const ofDistrict: DistrictMoment[] = [];
-    for (const origin of pastOrigins(covered.sale[0] ?? asOf, asOf, totalSales, monthOfYear)) {
+    for (const origin of pastOrigins(covered.sale[0] ?? asOf, asOf, sample, monthOfYear)) {
       const sale = await indexKnownIn(origin.month, 'sale');
       const leaseIndex = (await indexKnownIn(origin.month, 'lease'))?.districtIndex ?? [];
       if (!sale) continue;

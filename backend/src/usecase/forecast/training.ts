@@ -4,6 +4,7 @@ import type { DataTopic, PropertyType } from '@apt/contract/vocabulary';
 import { observeDistrict } from '../../domain/forecast/observe';
 import {
   pastOrigins,
+  SALES_OBSERVED,
   trainOutlooks,
   type Outlook,
   type TrainedOutlooks,
@@ -44,7 +45,7 @@ async function trainType(
   stopping?: AbortSignal,
 ): Promise<TrainedOutlooks> {
   const sites = await loadSites(db, type);
-  const totalSales = sum(markets, ({ dealCount }) => dealCount);
+  const sample = SALES_OBSERVED.training / sum(markets, ({ dealCount }) => dealCount);
 
   const moments = await inTurns(markets, async (market) => {
     stopping?.throwIfAborted();
@@ -55,7 +56,7 @@ async function trainType(
     };
     const leaseIndex = await readIndex(db, { regionCode: districtCode, type, kind: 'lease' });
     const records = await inSlices(toDealRecords(await readDistrictDeals(db, districtCode, type)));
-    const origins = [{ month: asOf }, ...pastOrigins(sale.districtIndex[0]?.month ?? asOf, asOf, totalSales)];
+    const origins = [{ month: asOf }, ...pastOrigins(sale.districtIndex[0]?.month ?? asOf, asOf, sample)];
     return inSlices(observeDistrict({ districtCode, records, sites, sale, leaseIndex, asOf }, origins));
   });
   const present = moments.map(([first]) => first!);
