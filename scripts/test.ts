@@ -1,7 +1,5 @@
-import { existsSync } from 'node:fs';
-import { chromium } from '@playwright/test';
 import { buildSite, buildTiles } from './lib/builds';
-import { installedChromium } from './lib/chromium';
+import { installChromium } from './lib/chromium';
 import { run } from './lib/run';
 
 const show: typeof run = (command, options) => run(command, { stdio: 'inherit', ...options });
@@ -25,8 +23,7 @@ const CHECKS: Record<string, () => Promise<unknown>> = {
   },
   components: () => show('jest', { workspace: 'mobile' }),
   async browser() {
-    if (!installedChromium() && !existsSync(chromium.executablePath()))
-      await show('playwright install --with-deps chromium');
+    await installChromium();
     await buildSite();
     await show('playwright test');
   },
