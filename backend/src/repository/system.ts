@@ -29,6 +29,9 @@ export async function noteChanges(tx: Db, changes: Change[]): Promise<void> {
 export const readPendingChanges = (db: Db): Promise<(Change & { id: number })[]> =>
   db.select().from(pendingRefreshes);
 
+export const hasPendingChanges = async (db: Db): Promise<boolean> =>
+  (await db.select().from(pendingRefreshes).limit(1)).length > 0;
+
 export async function clearPendingChanges(db: Db, ids: number[]): Promise<void> {
   await db.delete(pendingRefreshes).where(isAnyOf(pendingRefreshes.id, ids));
 }

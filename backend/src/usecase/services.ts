@@ -4,7 +4,8 @@ import { createLogger, type Logger } from '../infrastructure/logger';
 import type { Settings } from '../infrastructure/settings';
 import { capabilities } from './capabilities';
 import type { Capability } from './capability';
-import { DataVersions } from './figures/dataVersions';
+import { liveVersions, type DataVersions } from './figures/dataVersions';
+import type { WarmView } from './figures/warmView';
 import { seedRegions } from './regions/seedRegions';
 
 export type Dataset = 'real' | 'demo';
@@ -16,6 +17,8 @@ export interface Services extends Database {
   demo: boolean;
   capabilities: Capability[];
   versions: DataVersions;
+  /** Only a server has readers. */
+  readers?: WarmView;
   now(): Date;
 }
 
@@ -35,7 +38,7 @@ export async function openServices(settings: Settings, dataset: Dataset = 'real'
     log,
     demo,
     capabilities,
-    versions: new DataVersions(database.db),
+    versions: liveVersions(database.db),
     now: () => new Date(),
   };
 }

@@ -8,6 +8,7 @@ import { openServices, type Services } from '../../usecase/services';
 import { createApi } from '../http/api';
 import { createApp } from '../http/app';
 import { listen } from '../http/listen';
+import { keptWarm } from '../http/rehearsal';
 import { createSite } from '../http/site';
 import { announceServer } from './runningServer';
 
@@ -44,7 +45,7 @@ async function openDatasets(
     console.log('Making the demo data…');
     await loadDemo(demo, undefined, (kind) => console.log(`  demo: ${kind}`));
   }
-  return { real, demo };
+  return { real: await keptWarm(real), demo: demo && (await keptWarm(demo)) };
 }
 
 export async function serveCommand(options: ServeOptions): Promise<void> {

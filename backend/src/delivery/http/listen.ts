@@ -12,6 +12,8 @@ export interface Listening {
 
 // Longer than proxies and clients keep an idle connection, so that they never write to a closed one.
 const KEEP_ALIVE_MS = 75_000;
+// Calls in progress get this long to finish when the server stops.
+const CLOSING_GRACE_MS = 1000;
 
 function reachableHost(host: string): string {
   if (host === '0.0.0.0' || host === '::') return 'localhost';
@@ -31,8 +33,9 @@ export async function listen(app: Express | undefined, { HOST, PORT }: Settings)
   return {
     url: `http://${reachableHost(HOST)}:${(server.address() as AddressInfo).port}`,
     async close() {
-      server.close().closeAllConnections();
-      await once(server, 'close');
+      const cutOff = setTimeout(() => server.closeAllConnections(), CLOSING_GRACE_MS);
+      await once(server.close(), 'close');
+      clearTimeout(cutOff);
     },
   };
 }

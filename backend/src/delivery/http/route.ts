@@ -12,9 +12,11 @@ export type Call<E extends Endpoint> = ParsedRequestOf<E> &
 export interface Route {
   endpoint: Endpoint;
   handlerFor(services: Services): RequestHandler;
+  /** Works out the answer to a public read, and sends it nowhere. */
+  rehearse(services: Services, request: Pick<Request, 'params' | 'query'>): Promise<unknown>;
 }
 
-function parseRequest(endpoint: Endpoint, request: Request): Record<string, unknown> {
+function parseRequest(endpoint: Endpoint, request: Partial<Request>): Record<string, unknown> {
   const parsed: Record<string, unknown> = {};
   for (const part of ['params', 'query', 'body'] as const) {
     const schema = endpoint[part];
@@ -43,7 +45,10 @@ export function route<E extends Endpoint>(
   const action = `${endpoint.method.toUpperCase()} ${endpoint.path}`;
   return {
     endpoint,
-    handlerFor: (services) => async (request, response) => {
+    rehearse: async (services, request) =>
+      handle({ ...parseRequest(endpoint, request), services, request } as Call<E>),
+    handlerFor: (live) => async (request, response) => {
+      const services = endpoint.access === 'operator' ? live : (live.readers?.services ?? live);
       response.setHeader(DEMO_HEADER, String(services.demo));
       if (endpoint.access !== 'public') response.set('Cache-Control', 'no-store');
       const caller = await identify[endpoint.access](services, request);

@@ -2,9 +2,9 @@ import { bumpDataVersions, clearPendingChanges, readPendingChanges } from '../..
 import type { Services } from '../services';
 
 /** Brings every stored figure up to date with the changes noted so far. */
-export function refreshFigures(services: Services): Promise<void> {
+export async function refreshFigures(services: Services): Promise<void> {
   const { db, log, versions } = services;
-  return services.withLock('refresh', async () => {
+  await services.withLock('refresh', async () => {
     const changes = await readPendingChanges(db);
     versions.recheck();
     if (changes.length === 0) return;
@@ -24,4 +24,5 @@ export function refreshFigures(services: Services): Promise<void> {
     });
     versions.recheck();
   });
+  await services.readers?.catchUp();
 }
