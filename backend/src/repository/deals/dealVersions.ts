@@ -3,10 +3,10 @@ import { sizeOf } from '@apt/contract/sizes';
 import { and, between, eq, getTableColumns, inArray, isNull, lt, not, sql } from 'drizzle-orm';
 import { kindsOf, type Page, type Trade } from '../../domain/deals/book';
 import type { ReportedDeal, StoredDeal } from '../../domain/deals/deal';
-import { copyInto } from '../../infrastructure/database/copy';
 import type { Db } from '../../infrastructure/database/database';
+import { isAnyOf } from '../bulk';
 import { dealVersions } from '../schema/deals';
-import { isAnyOf } from './filters';
+import type { DraftRows } from './draftRows';
 
 /** These read the ledger as a writer sees it: under the import lock, with a revision open. */
 
@@ -49,10 +49,11 @@ export const listPagesWithDeals = (db: Db, propertyIds: number[]): Promise<Page[
     .from(dealVersions)
     .where(and(isAnyOf(dealVersions.propertyId, propertyIds), isLatest));
 
-export interface DealVersion {
+export interface DealEdit {
   id: number;
   deal: ReportedDeal;
-  withdrawn: boolean;
+  /** A withdrawn deal is hidden and remembered. A forgotten one leaves no trace. */
+  outcome: 'added' | 'changed' | 'withdrawn' | 'forgotten';
 }
 
 const COPY_TARGET = `deal_versions (id, property_id, area_m2, deal_date, size, price, monthly_rent, floor, kind,
@@ -61,15 +62,18 @@ const NULL = '\\N';
 const flag = (value: boolean | null): string => (value === null ? NULL : value ? 't' : 'f');
 
 /** No field is free text, so the lines are written with no escaping. */
-export function insertVersions(tx: Db, revision: number, versions: DealVersion[]): Promise<void> {
+export function dealRows(revision: number, edits: DealEdit[]): DraftRows {
+  const endedIds: number[] = [];
   let lines = '';
-  for (const { id, deal, withdrawn } of versions) {
+  for (const { id, deal, outcome } of edits) {
+    if (outcome !== 'added') endedIds.push(id);
+    if (outcome === 'forgotten') continue;
     lines +=
       `${id}\t${deal.propertyId}\t${deal.areaM2}\t${deal.dealDate}\t${sizeOf(deal.areaM2)}\t${deal.price}\t` +
       `${deal.monthlyRent ?? NULL}\t${deal.floor ?? NULL}\t${deal.kind}\t${flag(deal.cancelled)}\t${flag(deal.direct)}\t` +
-      `${flag(deal.renewal)}\t${flag(deal.share)}\t${flag(withdrawn)}\t${deal.sightingId}\t${revision}\n`;
+      `${flag(deal.renewal)}\t${flag(deal.share)}\t${flag(outcome === 'withdrawn')}\t${deal.sightingId}\t${revision}\n`;
   }
-  return copyInto(tx, COPY_TARGET, lines);
+  return { target: COPY_TARGET, lines, endedIds };
 }
 
 export async function endVersions(tx: Db, revision: number, ids: number[]): Promise<void> {

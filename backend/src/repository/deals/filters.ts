@@ -1,9 +1,5 @@
-import { and, eq, inArray, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type Column, type SQL } from 'drizzle-orm';
 import { typesOf, type Book } from '../../domain/deals/book';
-
-/** One parameter, however many values. */
-export const isAnyOf = (column: Column, values: (number | string)[]): SQL =>
-  sql`${column} = any(${sql.param(values)})`;
 
 export const inBook = (
   table: { districtCode: Column } & ({ market: Column } | { type: Column }),

@@ -1,9 +1,9 @@
 import { eq, not, sql } from 'drizzle-orm';
 import type { Book } from '../../domain/deals/book';
 import type { Db } from '../../infrastructure/database/database';
-import { upsertAll } from '../bulk';
+import { isAnyOf, upsertAll } from '../bulk';
 import { properties } from '../schema/properties';
-import { inBook, isAnyOf } from './filters';
+import { inBook } from './filters';
 
 export type StoredProperty = typeof properties.$inferSelect;
 

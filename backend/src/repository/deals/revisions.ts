@@ -1,9 +1,9 @@
 import { and, eq, exists, gt, gte, inArray, isNotNull, not, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Db } from '../../infrastructure/database/database';
+import { isAnyOf } from '../bulk';
 import { dealVersions } from '../schema/deals';
 import { bookSightings, complexLists, dealStatements, ledger } from '../schema/ledger';
-import { isAnyOf } from './filters';
 import { deleteUnusedSheets } from './statements';
 
 const ROWS_PER_STEP = 5000;
@@ -77,7 +77,7 @@ export async function openRevision(db: Db): Promise<{ draft: number; nextDealId:
 }
 
 /** One short step of a revision. It need not wait for the disk, as publishing does that for all steps. */
-export function writeDraft(db: Db, revision: number, write: (tx: Db) => Promise<unknown>): Promise<void> {
+export function writeUnseen(db: Db, revision: number, write: (tx: Db) => Promise<unknown>): Promise<void> {
   return db.transaction(async (tx) => {
     const unsynced = sql`set_config('synchronous_commit', 'off', true)`;
     assertStillOpen(await tx.select({ unsynced }).from(ledger).where(isOpen(revision)));

@@ -3,31 +3,44 @@ import { alias, union } from 'drizzle-orm/pg-core';
 import type { Book } from '../../domain/deals/book';
 import type { Sheet } from '../../domain/deals/sheet';
 import type { Statement } from '../../domain/deals/statement';
-import { copyInto, copyLine } from '../../infrastructure/database/copy';
+import { copyLine } from '../../infrastructure/database/copy';
 import type { Db } from '../../infrastructure/database/database';
-import { insertAll } from '../bulk';
+import { isAnyOf } from '../bulk';
 import { complexLists, dealSheets, dealStatements } from '../schema/ledger';
-import { inBook, isAnyOf } from './filters';
+import type { DraftRows } from './draftRows';
+import { inBook } from './filters';
 
 export function readStatements(db: Db, book: Book): Promise<Statement[]> {
   const { districtCode, market, revision, ...fields } = getTableColumns(dealStatements);
   return db.select(fields).from(dealStatements).where(inBook(dealStatements, book));
 }
 
-/** `sheets` has the JSON of those that are not stored yet, by digest. */
-export async function insertStatements(
-  tx: Db,
-  owner: Book & { revision: number },
-  statements: Statement[],
-  sheets: [string, string][],
-): Promise<void> {
-  await insertAll(
-    tx,
-    dealStatements,
-    statements.map((statement) => ({ ...owner, ...statement })),
-  );
-  if (sheets.length > 0) await copyInto(tx, 'deal_sheets (digest, rows)', sheets.map(copyLine).join(''));
-}
+export const statementRow = (
+  { districtCode, market }: Book,
+  revision: number,
+  { importId, asOf, trade, month, dating, days, overrules, digest }: Statement,
+): DraftRows => ({
+  target:
+    'deal_statements (district_code, market, revision, import_id, as_of, trade, month, dating, days, overrules, digest)',
+  lines: copyLine([
+    districtCode,
+    market,
+    revision,
+    importId,
+    asOf,
+    trade,
+    month,
+    dating,
+    days,
+    overrules,
+    digest,
+  ]),
+});
+
+export const sheetRow = (digest: string, json: string): DraftRows => ({
+  target: 'deal_sheets (digest, rows)',
+  lines: copyLine([digest, json]),
+});
 
 export async function readSheets(db: Db, digests: string[]): Promise<Map<string, Sheet>> {
   const stored =

@@ -86,7 +86,7 @@ export function addDeal(
       const { sightings } = await openBook(revision, bookOf(property));
       const sightingId = sightings.find((sighting) => sighting.propertyId === propertyId)!.id;
       const deal = { ...facts, id: revision.takeDealId(), sightingId, withdrawn: false };
-      await revision.writeDeals([], [{ id: deal.id, deal, withdrawn: false }]);
+      await revision.writeDeals([{ id: deal.id, deal, outcome: 'added' }]);
       revision.corrections.push({ dealId: deal.id, reported: termsOf(deal), fields });
       revision.changes.note('deals', property, monthOf(deal.dealDate));
       if (!deal.cancelled) revision.newDeals.push(deal);
@@ -115,7 +115,7 @@ export function correctDeal(
       const property = (await findStoredProperty(services.db, deal.propertyId))!;
       const { corrections } = await openBook(revision, bookOf(property));
       const earlier = corrections.find(({ dealId }) => dealId === id);
-      await revision.writeDeals([id], [{ id, deal, withdrawn: false }]);
+      await revision.writeDeals([{ id, deal, outcome: 'changed' }]);
       revision.corrections.push({
         dealId: id,
         reported: earlier?.reported ?? termsOf(before),

@@ -3,7 +3,7 @@ import { coverageOf, type CoverageGap, type CoveredMonth } from '../../../domain
 import { Pairing } from '../../../domain/deals/pairing';
 import type { Statement } from '../../../domain/deals/statement';
 import type { Db } from '../../../infrastructure/database/database';
-import { deleteCoverage, readBookCoverage, saveCoverage } from '../../../repository/deals/coverage';
+import { deleteCoverage, insertCoverage, readBookCoverage } from '../../../repository/deals/coverage';
 import type { ChangeLog } from './changeLog';
 
 export interface CoverageUpdate {
@@ -28,6 +28,6 @@ export async function applyCoverage(tx: Db, updates: CoverageUpdate[], changes: 
   const outdated = updates.flatMap((update) => update.outdated);
   const current = updates.flatMap((update) => update.current);
   await deleteCoverage(tx, outdated);
-  await saveCoverage(tx, current);
+  await insertCoverage(tx, current);
   for (const covered of [...outdated, ...current]) changes.note('deals', covered, covered.month);
 }

@@ -2,7 +2,7 @@ import { groups } from 'd3-array';
 import { enrol, witness, type Description, type Sighting } from '../../../domain/complexes/sighting';
 import { bookKey, bookOf } from '../../../domain/deals/book';
 import { districtCodeOf } from '../../../domain/regions/region';
-import { insertComplexList, type ComplexList } from '../../../repository/deals/sightings';
+import { complexListRow, type ComplexList } from '../../../repository/deals/sightings';
 import type { Publish } from '../../imports/importer';
 import type { ImportRun } from '../../imports/importRun';
 import { openBook } from './openBook';
@@ -42,7 +42,7 @@ export async function enterComplexes(
         revision: revision.number,
         sightingIds: [...new Set(ids)],
       };
-      await revision.write((tx) => insertComplexList(tx, list));
+      await revision.draft.add(complexListRow(list));
       const { propertyIds, changed } = await reviseBook(before, { sightings: witnessList(sightings, list) });
       listed.forEach((description, at) => {
         const propertyId = propertyIds.get(ids[at]!)!;

@@ -1,13 +1,13 @@
 import { koreanDate } from '@apt/contract/dates';
 import { groupDigits } from '@apt/contract/money';
-import { group, groups, sum } from 'd3-array';
+import { group, sum } from 'd3-array';
 import { enrol, witness } from '../../../domain/complexes/sighting';
 import { pageKey } from '../../../domain/deals/book';
 import { appearancesIn, replacePositionsWithIds, rowCountOf, type Sheet } from '../../../domain/deals/sheet';
 import { digestOf, voicesOf, type Statement } from '../../../domain/deals/statement';
 import type { ReportedBook, Testimony } from '../../../domain/deals/testimony';
 import { refusedFile } from '../../../domain/refusal';
-import { insertStatements } from '../../../repository/deals/statements';
+import { sheetRow, statementRow } from '../../../repository/deals/statements';
 import type { Publish } from '../../imports/importer';
 import type { ImportRun } from '../../imports/importRun';
 import { openBook, type OpenBook } from './openBook';
@@ -15,31 +15,21 @@ import { reviseBook } from './reviseBook';
 import { Revision } from './revision';
 
 type Speaker = Pick<Statement, 'importId' | 'asOf' | 'dating'>;
-export type FullStatement = Omit<Statement, 'digest'> & { sheet: Sheet };
+type FullStatement = Omit<Statement, 'digest'> & { sheet: Sheet };
 
 /** Stores statements, and those of their sheets that the book does not have yet. */
-export async function writeStatements(
-  { revision, book, statements: earlier }: OpenBook,
-  full: FullStatement[],
-) {
+async function writeStatements({ revision, book, statements: earlier }: OpenBook, full: FullStatement[]) {
   const stored = new Set(earlier.map(({ digest }) => digest));
   const sheets = new Map<string, Sheet>();
   const statements: Statement[] = [];
-  for (const [, year] of groups(full, ({ month }) => month.slice(0, 4))) {
-    const unstored: [string, string][] = [];
-    const batch = year.map(({ sheet, ...statement }) => {
-      if (sheet.length === 0) return { ...statement, digest: null };
-      const rows = JSON.stringify(sheet);
-      const digest = digestOf(book, statement, rows);
-      if (!stored.has(digest)) unstored.push([digest, rows]);
-      stored.add(digest);
-      sheets.set(digest, sheet);
-      return { ...statement, digest };
-    });
-    await revision.write((tx) =>
-      insertStatements(tx, { ...book, revision: revision.number }, batch, unstored),
-    );
-    statements.push(...batch);
+  for (const { sheet, ...page } of full) {
+    const json = JSON.stringify(sheet);
+    const statement = { ...page, digest: sheet.length > 0 ? digestOf(book, page, json) : null };
+    statements.push(statement);
+    await revision.draft.add(statementRow(book, revision.number, statement));
+    if (!statement.digest) continue;
+    sheets.set(statement.digest, sheet);
+    if (!stored.has(statement.digest)) await revision.draft.add(sheetRow(statement.digest, json));
   }
   return { statements, sheets };
 }

@@ -3,7 +3,7 @@ import { profileOf, type Profile } from '../../../domain/complexes/profile';
 import { inheritIds } from '../../../domain/complexes/propertyIds';
 import type { Sighting } from '../../../domain/complexes/sighting';
 import { reservePropertyIds, type StoredProperty } from '../../../repository/deals/properties';
-import { insertSightings } from '../../../repository/deals/sightings';
+import { sightingsRow } from '../../../repository/deals/sightings';
 import type { OpenBook } from './openBook';
 
 export interface Placement {
@@ -62,11 +62,7 @@ export async function placeSightings(before: OpenBook, sightings: Sighting[]): P
       hasMoved(sighting) ? { ...sighting, propertyId: propertyIds.get(sighting.id) } : sighting,
     ),
   );
-  if (json !== before.sightingsJson) {
-    await revision.write((tx) =>
-      insertSightings(tx, { ...book, revision: revision.number, sightings: json }),
-    );
-  }
+  if (json !== before.sightingsJson) await revision.draft.add(sightingsRow(book, revision.number, json));
   const regrouped = sightings.filter(hasMoved).flatMap(({ propertyId }) => propertyId || []);
   return { propertyIds, properties, changed, regrouped };
 }

@@ -9,16 +9,17 @@ import type { Db } from '../../../infrastructure/database/database';
 import { inBatches } from '../../../repository/bulk';
 import { hasCorrections, saveCorrection } from '../../../repository/deals/corrections';
 import { readCoverageGaps } from '../../../repository/deals/coverage';
-import { endVersions, insertVersions, type DealVersion } from '../../../repository/deals/dealVersions';
+import { dealRows, type DealEdit } from '../../../repository/deals/dealVersions';
+import { Draft } from '../../../repository/deals/draft';
 import { deleteProperties, saveProperties, type StoredProperty } from '../../../repository/deals/properties';
-import { openRevision, publishRevision, writeDraft } from '../../../repository/deals/revisions';
+import { openRevision, publishRevision } from '../../../repository/deals/revisions';
 import type { NewDeal } from '../../capability';
 import { loadRegionDirectory } from '../../regions/regionDirectory';
 import type { Services } from '../../services';
 import { ChangeLog } from './changeLog';
 import { applyCoverage, type CoverageUpdate } from './coverageUpdate';
 
-const DEALS_PER_STEP = 2500;
+const DEALS_PER_BATCH = 500;
 
 /** Books in hand at once, so that the database writes one while the next is matched. */
 const BOOKS_AT_ONCE = { server: 4, embedded: 2 };
@@ -34,6 +35,7 @@ export class Revision {
   readonly corrections: Correction[] = [];
   readonly newDeals: NewDeal[] = [];
   readonly today: string;
+  readonly draft: Draft;
 
   private constructor(
     readonly services: Services,
@@ -44,6 +46,7 @@ export class Revision {
     readonly hasCorrections: boolean,
   ) {
     this.today = koreanDate(services.now());
+    this.draft = new Draft(services, number);
   }
 
   /** Call it under the import lock. */
@@ -75,23 +78,16 @@ export class Revision {
     if (failures.length > 0) throw failures[0];
   }
 
-  write(step: (tx: Db) => Promise<unknown>): Promise<void> {
-    return writeDraft(this.services.db, this.number, step);
-  }
-
-  /** Ends the present versions of some deals, and then adds versions. Discarding a draft relies on that order. */
-  async writeDeals(endedIds: number[], versions: DealVersion[]): Promise<void> {
-    for (const ids of inBatches(endedIds, DEALS_PER_STEP))
-      await this.write((tx) => endVersions(tx, this.number, ids));
+  async writeDeals(edits: DealEdit[]): Promise<void> {
     // Side by side on disk, a property's deals are read from few pages.
-    versions.sort((a, b) => a.deal.propertyId - b.deal.propertyId);
-    for (const batch of inBatches(versions, DEALS_PER_STEP))
-      await this.write((tx) => insertVersions(tx, this.number, batch));
+    edits.sort((a, b) => a.deal.propertyId - b.deal.propertyId);
+    for (const batch of inBatches(edits, DEALS_PER_BATCH)) await this.draft.add(dealRows(this.number, batch));
   }
 
   readonly publish = async (tx: Db): Promise<Change[]> => {
     const { capabilities } = this.services;
     await publishRevision(tx, this.number, this.nextDealId);
+    await this.draft.takeStep()(tx);
     await saveProperties(tx, this.savedProperties);
     for (const merge of this.merges) {
       for (const capability of capabilities) await capability.onPropertiesMerged?.(tx, merge);

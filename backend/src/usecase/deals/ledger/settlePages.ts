@@ -6,7 +6,7 @@ import { newsAmong, reconcile, type PlacedCorrection } from '../../../domain/dea
 import { settle } from '../../../domain/deals/settle';
 import { dealsOn, type Sheet } from '../../../domain/deals/sheet';
 import type { Voice } from '../../../domain/deals/statement';
-import { readStoredDeals, type DealVersion } from '../../../repository/deals/dealVersions';
+import { readStoredDeals, type DealEdit } from '../../../repository/deals/dealVersions';
 import { readSheets } from '../../../repository/deals/statements';
 import type { OpenBook } from './openBook';
 import type { Placement } from './placeSightings';
@@ -27,8 +27,7 @@ export interface Settling {
 
 /** Works out the versions by which the stored deals of a book's pages come to agree with their statements. */
 class PageEdits {
-  endedIds: number[] = [];
-  versions: DealVersion[] = [];
+  private readonly edits: DealEdit[] = [];
   private readonly corrections: Map<number, PlacedCorrection>;
   private readonly recentSince: string;
 
@@ -54,20 +53,18 @@ class PageEdits {
       const isUpdated = detailsOf(old) !== detailsOf(deal);
       const shows = old.withdrawn || isUpdated || formerHomes.get(old.id) !== deal.propertyId;
       if (!shows && old.sightingId === deal.sightingId) continue;
-      this.endedIds.push(old.id);
-      this.versions.push({ id: old.id, deal, withdrawn: false });
+      this.edits.push({ id: old.id, deal, outcome: 'changed' });
       if (shows) touched.add(formerHomes.get(old.id)!).add(deal.propertyId);
       if (old.withdrawn || isUpdated) revision.counts[old.withdrawn ? 'added' : 'updated']++;
     }
     for (const deal of dropped) {
-      this.endedIds.push(deal.id);
-      if (this.isImport) this.versions.push({ id: deal.id, deal, withdrawn: true });
+      this.edits.push({ id: deal.id, deal, outcome: this.isImport ? 'withdrawn' : 'forgotten' });
       touched.add(formerHomes.get(deal.id)!);
     }
     const recent = [];
     for (const deal of added) {
       const id = revision.takeDealId();
-      this.versions.push({ id, deal, withdrawn: false });
+      this.edits.push({ id, deal, outcome: 'added' });
       touched.add(deal.propertyId);
       if (this.isImport && deal.dealDate >= this.recentSince) recent.push({ ...deal, id });
     }
@@ -79,7 +76,7 @@ class PageEdits {
   }
 
   async write(): Promise<void> {
-    await this.before.revision.writeDeals(this.endedIds.splice(0), this.versions.splice(0));
+    await this.before.revision.writeDeals(this.edits.splice(0));
   }
 
   /** A deal follows its sighting to whatever property that now belongs to. */
