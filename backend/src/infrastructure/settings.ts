@@ -49,6 +49,9 @@ const settingsSchema = z.object({
 
   MOLIT_SERVICE_KEY: z.string().optional(),
   MOLIT_BASE_URL: webAddress.default('https://apis.data.go.kr'),
+  MOLIT_RENAMED: commaSeparated(z.string().regex(/^\w+=\w+$/, 'must be pairs such as RHTrade2=RHTrade3')),
+  APPLYHOME_BASE_URL: webAddress.optional(),
+  SYNC_REGIONS: commaSeparated(z.string()),
 
   LISTING_FEEDS: commaSeparated(webAddress),
 

@@ -9,7 +9,8 @@ const ROOT = path.resolve(import.meta.dirname, '../../..');
 export function spawnCommand(args: string[], environment: NodeJS.ProcessEnv) {
   const child = spawn(process.execPath, ['--import', 'tsx', 'backend/src/delivery/cli/main.ts', ...args], {
     cwd: ROOT,
-    env: { ...process.env, ...environment },
+    // A developer's own key would send a test's server to the real ministry.
+    env: { ...process.env, MOLIT_SERVICE_KEY: '', ...environment },
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr])

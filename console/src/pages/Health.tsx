@@ -3,6 +3,7 @@ import { listFeedHealth } from '@apt/contract/api/feeds';
 import { useChange } from '../api';
 import { amount, Tag, Verbatim, When } from '../parts/cells';
 import { Failure } from '../parts/Notice';
+import { SyncHealth } from '../parts/SyncHealth';
 import { ListTable } from '../parts/Table';
 
 const TONES = {
@@ -82,6 +83,7 @@ function Partners() {
 export function Health() {
   return (
     <>
+      <SyncHealth />
       <PolledFeeds />
       <Partners />
     </>

@@ -21,7 +21,7 @@ interface ImportTarget {
 const COUNTS = ['added', 'updated', 'unchanged', 'withdrawn', 'rejected'] as const;
 const REASONS_SHOWN = 20;
 
-const describeCounts = (summaries: ImportSummary[]): string =>
+export const describeCounts = (summaries: ImportSummary[]): string =>
   COUNTS.map((count) => `${groupDigits(sum(summaries, (summary) => summary[count]))} ${count}`).join(', ');
 
 function printSummary(position: string, summary: ImportSummary): void {

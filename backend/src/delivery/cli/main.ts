@@ -22,6 +22,17 @@ program
   .option('--as-of <date>', 'the day on which the files were downloaded')
   .action(async (paths, options) => (await import('./importCommand')).importCommand(paths, options));
 
+const list = (text: string): string[] => text.split(',').flatMap((part) => part.trim() || []);
+
+program
+  .command('sync')
+  .description("Read recent deals from the ministry's API, and offerings from 청약홈")
+  .option('--regions <list>', 'codes or names, such as 11,"경기 성남시" (default: SYNC_REGIONS)', list)
+  .option('--types <list>', 'any of apartment,officetel,villa,presale,commercial,land,lottery', list)
+  .option('--from <month>', 'read the deals from this month (YYYY-MM) on, in place of the recent ones')
+  .option('--to <month>', 'the last month of that range (default: this month)')
+  .action(async (options) => (await import('./syncCommand')).syncCommand(options));
+
 program
   .command('tiles')
   .description("Build the app's map tiles, if their source has changed")

@@ -22,7 +22,7 @@ export interface CoverageGap {
   state: 'partial' | 'missing' | 'complete';
 }
 
-const FIRST_RENT_MONTH = '2011-01';
+export const FIRST_RENT_MONTH = '2011-01';
 
 /** The parties had 60 days to report a deal until February 2020, and have had 30 since. */
 const reportingEnds = (month: string): string => addDays(lastDayOf(month), month <= '2020-02' ? 60 : 30);

@@ -44,6 +44,7 @@ export function readMinistryReply(xml: string): MinistryReply {
   }
 
   const failure = gatewayFailure.safeParse(document).data?.OpenAPI_ServiceResponse.cmmMsgHeader;
+  if (failure?.returnReasonCode === NO_DATA_CODE) return { ok: true, items: [], totalCount: 0 };
   if (failure)
     return { ok: false, code: failure.returnReasonCode, message: failure.returnAuthMsg || failure.errMsg };
 

@@ -9,13 +9,15 @@ const RESULT_LENGTH = 1000;
 /** A refusal may quote a file, and PostgreSQL cannot store NUL. */
 const excerpt = (text?: string) => text?.slice(0, RESULT_LENGTH).replaceAll('\0', ' ');
 
+const withoutCredentials = (field: string, value: unknown) => (field === 'credentials' ? undefined : value);
+
 /** The entry is written first, so that not even a crash leaves a change without one. */
 export async function audited<Result>(
   { db }: Services,
   { input, ...call }: { action: string; input: object; address: string },
   change: () => Result | Promise<Result>,
 ): Promise<Result> {
-  const id = await openAuditEntry(db, { ...call, input: JSON.stringify(input) });
+  const id = await openAuditEntry(db, { ...call, input: JSON.stringify(input, withoutCredentials) });
   let result: Result;
   try {
     result = await change();

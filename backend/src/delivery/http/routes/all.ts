@@ -16,7 +16,6 @@ import { registerRoutes } from './registers';
 import { reportRoutes } from './reports';
 import { schoolRoutes } from './schools';
 import { statisticsRoutes } from './statistics';
-import { syncRoutes } from './sync';
 import { systemRoutes } from './system';
 import { trendRoutes } from './trends';
 import { watchRoutes } from './watches';
@@ -41,7 +40,6 @@ export const featureRoutes: Route[] = [
   ...watchRoutes,
   ...alertRoutes,
   ...reportRoutes,
-  ...syncRoutes,
   ...consoleRoutes,
   ...systemRoutes,
 ];

@@ -5,6 +5,7 @@ import { refreshFigures } from '../../../usecase/figures/refreshFigures';
 import { importStream } from '../../../usecase/imports/importStream';
 import { route } from '../route';
 import { feedRoutes } from './feeds';
+import { syncRoutes } from './sync';
 
 /** These always reach the real database, even while the demo is being served. */
 export const importRoutes = [
@@ -19,4 +20,5 @@ export const importRoutes = [
   }),
   route(runRefresh, ({ services }) => refreshFigures(services)),
   ...feedRoutes,
+  ...syncRoutes,
 ];
