@@ -1,7 +1,8 @@
-import { and, eq } from 'drizzle-orm';
+import { fromMonthNumber } from '@apt/contract/dates';
 import { expect, it } from 'vitest';
 import { chainProvinceIndex } from '../../src/domain/market/priceIndex';
-import { priceIndex, priceModels, sizeFigures } from '../../src/repository/schema/market';
+import { readIndex } from '../../src/repository/market/indexes';
+import { priceIndexes, priceModels, sizeFigures } from '../../src/repository/schema/market';
 import { undoImport } from '../../src/usecase/imports/undoImport';
 import { refreshMarket } from '../../src/usecase/market/refreshMarket';
 import { leasesCsv, salesCsv } from '../support/dealFiles';
@@ -13,13 +14,9 @@ const complexes = (count, first = 1) =>
   Array.from({ length: count }, (_, at) => complex(`새솔${first + at}차`, first + at));
 
 async function indexOf(regionCode, kind = 'sale') {
-  const rows = await server.services.db
-    .select()
-    .from(priceIndex)
-    .where(and(eq(priceIndex.regionCode, regionCode), eq(priceIndex.kind, kind)))
-    .orderBy(priceIndex.month);
+  const points = await readIndex(server.services.db, { regionCode, type: 'apartment', kind });
   return Object.fromEntries(
-    rows.map(({ month, logLevel }) => [month, Math.exp(logLevel - rows[0].logLevel)]),
+    points.map(({ month, logLevel }) => [fromMonthNumber(month), Math.exp(logLevel - points[0].logLevel)]),
   );
 }
 
@@ -112,7 +109,7 @@ it('chains a province so that a district that joins late makes no step', () => {
 
 it('equals a rebuild after imports and an undo, which leaves nothing behind', async () => {
   const { db } = server.services;
-  const tables = [sizeFigures, priceIndex, priceModels];
+  const tables = [sizeFigures, priceIndexes, priceModels];
   const stored = () =>
     Promise.all(
       tables.map(async (table) => (await db.select().from(table)).map((row) => JSON.stringify(row)).sort()),

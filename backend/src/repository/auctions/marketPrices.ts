@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../infrastructure/database/database';
-import { priceIndex, sizeFigures } from '../schema/market';
+import { priceIndexes, sizeFigures } from '../schema/market';
 import { properties } from '../schema/properties';
 
 export type DatedMarketPrice = { price: number | null; month: string };
@@ -13,9 +13,10 @@ export async function readMarketPrices(
   db: Db,
   wanted: { id?: number; size?: number; month: string }[],
 ): Promise<DatedMarketPrice[]> {
-  const levelIn = (month: string) => sql`(select log_level from ${priceIndex} curve
-    where (curve.region_code, curve.type, curve.kind, curve.month)
-      = (property.district_code, property.type, 'sale', ${sql.raw(month)}))`;
+  const levelIn = (month: string) => sql`(
+    select log_levels[left(${sql.raw(month)}, 4)::int * 12 + right(${sql.raw(month)}, 2)::int - first_month]
+    from ${priceIndexes} curve
+    where (curve.region_code, curve.type, curve.kind) = (property.district_code, property.type, 'sale'))`;
   const { rows } = await db.execute<DatedMarketPrice>(sql`
     select least(wanted.month, figures.as_of) as month,
       figures.market_price * case when wanted.month >= figures.as_of then 1

@@ -1,8 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { DealKind, PropertyType } from '@apt/contract/vocabulary';
 import type { Db } from '../../infrastructure/database/database';
-import { priceIndex } from '../schema/market';
-import { regions } from '../schema/regions';
+import { priceIndexes } from '../schema/market';
 
 /** For each region, the log change of its index over the twelve months to its last one. */
 export async function readYearChanges(
@@ -10,14 +9,10 @@ export async function readYearChanges(
   type: PropertyType,
   kind: DealKind,
 ): Promise<Map<string, number>> {
-  const series = sql`${priceIndex} where region_code = regions.code and type = ${type} and kind = ${kind}`;
   const { rows } = await db.execute<{ code: string; change: number }>(sql`
-    select regions.code, latest.log_level - earlier.log_level as change
-    from ${regions},
-      lateral (select month, log_level from ${series} order by month desc limit 1) latest,
-      lateral (
-        select log_level from ${series} and month = (left(latest.month, 4)::int - 1) || right(latest.month, 3) limit 1
-      ) earlier
-    where not regions.retired`);
+    select region_code as code, change
+    from ${priceIndexes},
+      lateral (select log_levels[cardinality(log_levels)] - log_levels[cardinality(log_levels) - 12] as change) yearly
+    where type = ${type} and kind = ${kind} and change is not null`);
   return new Map(rows.map(({ code, change }) => [code, change]));
 }

@@ -7,6 +7,7 @@ import {
   jsonb,
   pgTable,
   primaryKey,
+  real,
   smallint,
   text,
 } from 'drizzle-orm/pg-core';
@@ -53,17 +54,19 @@ export const sizeFigures = pgTable(
   (table) => [primaryKey({ columns: [table.propertyId, table.size] })],
 );
 
-/** The constant-quality index of provinces, districts and dongs. Only differences between its months mean anything. */
-export const priceIndex = pgTable(
-  'price_index',
+/** The constant-quality index of a province, district or dong. Only differences between its months mean anything. */
+export const priceIndexes = pgTable(
+  'price_indexes',
   {
     regionCode: text().notNull(),
     type: text().$type<PropertyType>().notNull(),
     kind: text({ enum: ['sale', 'lease'] }).notNull(),
-    month: text().notNull(),
-    logLevel: doublePrecision().notNull(),
+    /** A month number. */
+    firstMonth: integer().notNull(),
+    /** One a month from then on, and null in a month that no import covers. */
+    logLevels: real().array().$type<(number | null)[]>().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.regionCode, table.type, table.kind, table.month] })],
+  (table) => [primaryKey({ columns: [table.regionCode, table.type, table.kind] })],
 );
 
 /** What was fitted beside a district's index, so that one property can be priced again without the others. */

@@ -6,9 +6,9 @@ import type { CoveredMonths } from '../../domain/statistics/monthStates';
 import { toIndex, type IndexByMonth } from '../../domain/statistics/priceIndex';
 import { byKind } from '../../domain/statistics/tally';
 import type { Db } from '../../infrastructure/database/database';
+import { readIndexes } from '../market/indexes';
 import { coverage } from '../schema/deals';
 import { listingVolumes } from '../schema/listings';
-import { priceIndex } from '../schema/market';
 import { properties } from '../schema/properties';
 
 const byMonthNumber = <Value>(months: Record<string, Value> = {}): Map<number, Value> =>
@@ -41,15 +41,13 @@ export async function readIndices(
   kind: DealKind,
 ): Promise<Map<string, IndexByMonth>> {
   if (kind === 'monthly') return new Map();
-  const rows = await db
-    .select({
-      regionCode: priceIndex.regionCode,
-      months: sql<Record<string, number>>`json_object_agg(${priceIndex.month}, ${priceIndex.logLevel})`,
-    })
-    .from(priceIndex)
-    .where(and(inArray(priceIndex.regionCode, codes), eq(priceIndex.type, type), eq(priceIndex.kind, kind)))
-    .groupBy(priceIndex.regionCode);
-  return new Map(rows.map(({ regionCode, months }) => [regionCode, toIndex(byMonthNumber(months))]));
+  const indexes = await readIndexes(db, codes, { type, kind });
+  return new Map(
+    [...indexes].map(([code, points]) => [
+      code,
+      toIndex(new Map(points.map(({ month, logLevel }) => [month, logLevel]))),
+    ]),
+  );
 }
 
 export async function readListingCounts(

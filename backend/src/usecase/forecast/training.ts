@@ -19,7 +19,7 @@ import {
   saveLastTraining,
   type Training,
 } from '../../repository/forecast/outlooks';
-import { readIndex, readIndexesWithin } from '../../repository/market/figures';
+import { readIndex, readIndexesWithin } from '../../repository/market/indexes';
 import { readDistrictDeals } from '../../repository/market/liveDeals';
 import { readSaleMarkets, type SaleMarket } from '../../repository/market/scopes';
 import { readPendingChanges } from '../../repository/system';

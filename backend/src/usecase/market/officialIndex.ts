@@ -4,7 +4,7 @@ import { toMonthNumber } from '@apt/contract/dates';
 import { monthCell, numberCell } from '../../domain/cells';
 import { compareYearlyChanges, type IndexAgreement } from '../../domain/market/backtest';
 import { parseOrRefuse } from '../../domain/refusal';
-import { readIndex } from '../../repository/market/figures';
+import { readIndex } from '../../repository/market/indexes';
 import type { Services } from '../services';
 
 const SEOUL = '11';

@@ -4,12 +4,8 @@ import { PRICED_KINDS } from '../../domain/market/deals';
 import { computeDistrictFigures } from '../../domain/market/districtFigures';
 import { chainProvinceIndex } from '../../domain/market/priceIndex';
 import type { Db } from '../../infrastructure/database/database';
-import {
-  deleteFiguresOfLostProperties,
-  readDistrictIndexes,
-  replaceDistrictFigures,
-  replaceIndex,
-} from '../../repository/market/figures';
+import { deleteFiguresOfLostProperties, replaceDistrictFigures } from '../../repository/market/figures';
+import { readDistrictIndexes, replaceIndex } from '../../repository/market/indexes';
 import { readDistrictDeals } from '../../repository/market/liveDeals';
 import { readCoveredMonths, readMarketScopes, type MarketScope } from '../../repository/market/scopes';
 import type { Services } from '../services';

@@ -3,7 +3,7 @@ import { curveThrough } from '../../domain/market/curve';
 import { inComparableUnits, type LiveDeal } from '../../domain/market/deals';
 import { Valuation } from '../../domain/market/valuation';
 import { found } from '../../domain/refusal';
-import { readIndex } from '../../repository/market/figures';
+import { readIndex } from '../../repository/market/indexes';
 import { readLiveDeals } from '../../repository/market/liveDeals';
 import { readPricedSize, type PricedSize } from '../../repository/market/pricedSize';
 import type { Services } from '../services';
