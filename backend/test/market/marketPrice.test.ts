@@ -48,6 +48,7 @@ describe('in a market that rises 1% a month', () => {
     expect(estimate).toEqual({
       size: 84,
       asOf: '2024-12',
+      pastError: { deals: 60, medianPct: 1 },
       marketPrice,
       marketLow,
       marketHigh,

@@ -29,6 +29,8 @@ const marketEvidence = z.object({
   marketHigh: z.number(),
   /** The size's own sales in the twelve months to `asOf`. */
   recentSales: z.number().int(),
+  /** Those twelve months' sales of this type in the district, against the estimates of the month before each. */
+  pastError: z.object({ deals: z.number().int(), medianPct: z.number() }).nullable(),
   /** The heaviest first. */
   deals: z.array(evidenceDeal),
   /** The weight of the deals that are not listed. */

@@ -6,6 +6,9 @@ export const useMarketText = defineText('market', {
     asOf: '{{month}} 기준 추정',
     range: '예상 범위 {{low}} ~ {{high}}',
     rangeMeaning: '새 거래 10건 중 8건쯤이 이 범위에 들어요. 층과 향, 수리 상태에 따라 달라요.',
+    pastError:
+      '최근 1년 이 시·군·구의 매매 {{deals}}건을 그 전달의 시세와 비교해 보니, 절반이 {{error}}% 안에 들었어요.',
+    unmeasured: '이 시·군·구는 최근 1년 매매가 적어서 시세의 오차를 재지 못했어요.',
     noRecentSales: '최근 1년 동안 이 면적의 매매가 없어서 범위가 넓어요.',
     dealsTitle: '근거가 된 거래',
     dealsHint: '거래가에 그동안의 지역 가격 변동을 반영하고, 이 면적의 보통 층 가격으로 환산했어요.',
@@ -24,6 +27,9 @@ export const useMarketText = defineText('market', {
     asOf: 'Estimate as of {{month}}',
     range: 'Likely range {{low}} to {{high}}',
     rangeMeaning: 'About 8 in 10 new sales fall in this range. Floor, aspect and condition decide where.',
+    pastError:
+      "Of this district's {{deals}} sales in the last year, half were within {{error}}% of the market price of the month before.",
+    unmeasured: 'This district had too few sales in the last year to measure the error.',
     noRecentSales: 'This size had no sale in the last year, so the range is wide.',
     dealsTitle: 'The deals it rests on',
     dealsHint:

@@ -1,6 +1,7 @@
-import { group, quantile, sum } from 'd3-array';
+import { group, sum } from 'd3-array';
 import { isPricedByArea } from '@apt/contract/sizes';
 import type { PropertyType } from '@apt/contract/vocabulary';
+import { calibrate, pastErrorOf, USUAL_ERRORS } from './calibration';
 import { changeTo, curveThrough, valueAt, type Curve, type IndexPoint } from './curve';
 import { during, type LiveDeal } from './deals';
 import { closePairs, fitFloorEffects, measureNoise } from './floors';
@@ -9,7 +10,7 @@ import { monthsWithMarks, priceLinks, type PriceLinks } from './priceLinks';
 import type { Steps } from './steps';
 import { fitTilts, type LinkedDong } from './tilts';
 import { toEstimate, Valuation } from './valuation';
-import type { ErrorQuantiles, PriceBelief, PriceEstimate, PriceModel } from './valuation';
+import type { Miss, PriceBelief, PriceEstimate, PriceModel } from './valuation';
 
 /** A property's deals of one kind, in comparable units, oldest first. */
 export interface PropertyHistory {
@@ -37,27 +38,10 @@ export interface DistrictMarket extends MarketIndex {
 
 const FLOOR_MONTHS = 60;
 const QUIET_MONTHS_INDEXED = 6;
-const USUAL_ERRORS: ErrorQuantiles = { low: -1.28, middle: 0, high: 1.28 };
-/** The share of last year's bias that is taken to last. */
-const LASTING_BIAS = 0.5;
-/** Past misses are measured against an index that has seen their month, so a little under a tenth is cut from each end. */
-const TAIL_SHARE = 0.09;
-const PRIOR_MISSES = 50;
 
 function usualNoise(type: PropertyType): number {
   if (isPricedByArea(type) || type === 'shop' || type === 'office') return 0.25;
   return type === 'villa' ? 0.08 : 0.04;
-}
-
-function calibrate(misses: number[]): ErrorQuantiles {
-  const trust = misses.length / (misses.length + PRIOR_MISSES);
-  const at = (share: number, usual: number) => usual + trust * ((quantile(misses, share) ?? usual) - usual);
-  const middle = at(0.5, USUAL_ERRORS.middle) * LASTING_BIAS;
-  return {
-    low: Math.min(at(TAIL_SHARE, USUAL_ERRORS.low), middle - 0.5),
-    middle,
-    high: Math.max(at(1 - TAIL_SHARE, USUAL_ERRORS.high), middle + 0.5),
-  };
 }
 
 /** `coveredMonths` is ascending and not empty, and no deal is later than its last. */
@@ -122,7 +106,7 @@ export function* fitDistrictMarket(
   const curves = new Map([...fitted.dongIndexes].map(([dong, points]) => [dong, curveThrough(points)]));
   const knowsLastYear = Number.isFinite(changeTo(fitted.districtIndex, asOf, 12));
 
-  const misses: number[][] = [];
+  const misses: Miss[][] = [];
   const beliefs = new Map<number, Record<'now' | 'yearAgo', Map<number, PriceBelief>>>();
   for (const { id, regionCode, deals } of properties) {
     yield;
@@ -136,7 +120,7 @@ export function* fitDistrictMarket(
   return {
     ...fitted,
     asOf,
-    model: { ...fitted.model, errors },
+    model: { ...fitted.model, errors, pastError: pastErrorOf(misses.flat()) },
     priceOf(propertyId, size) {
       const now = beliefs.get(propertyId)?.now.get(size);
       const yearAgo = knowsLastYear && beliefs.get(propertyId)?.yearAgo.get(size);

@@ -33,6 +33,14 @@ export interface PriceModel {
   noise: number;
   tilts: Tilt[];
   errors: ErrorQuantiles;
+  /** Left out when the last year had too few deals to tell. */
+  pastError?: { deals: number; medianPct: number };
+}
+
+/** How far a deal's log price lay from the estimate of the month before, and how far it was expected to. */
+export interface Miss {
+  logError: number;
+  deviation: number;
 }
 
 /** The log price of a size's typical floor, and the standard deviation of a new deal around it. */
@@ -175,12 +183,12 @@ export class Valuation {
     });
   }
 
-  /** Advances to a month, and gives each later deal's miss from the estimate of the month before, in deviations. */
-  missesUpTo(lastMonth: number): number[] {
+  /** Advances to a month, and gives the miss of each deal on the way. */
+  missesUpTo(lastMonth: number): Miss[] {
     return this.deals.slice(this.passed).flatMap((deal) => {
       if (deal.month > lastMonth) return [];
       const belief = this.advanceTo(deal.month - 1).belief(deal.size);
-      return belief ? [(Math.log(deal.price) - belief.logPrice) / belief.deviation] : [];
+      return belief ? { logError: Math.log(deal.price) - belief.logPrice, deviation: belief.deviation } : [];
     });
   }
 

@@ -17,7 +17,7 @@ export async function explainMarketPrice(
 ): Promise<MarketEvidence | null> {
   const loaded = await loadSizeValuation(services, propertyId, chosenSize);
   if (!loaded) return null;
-  const { valuation, size, asOf, sales } = loaded;
+  const { property, valuation, size, asOf, sales } = loaded;
   const weighted = valuation.explain(size, asOf).filter(({ weight }) => weight >= LEAST_WEIGHT_LISTED);
   const estimate = valuation.estimate(size);
   if (!estimate) return null;
@@ -31,6 +31,7 @@ export async function explainMarketPrice(
     marketHigh: estimate.high,
     recentSales: sales.filter((sale) => sale.month > asOf - 12 && sale.month <= asOf && setsPriceLevel(sale))
       .length,
+    pastError: property.sales?.model.pastError ?? null,
     deals: listed.map(({ deal, adjustedPrice, weight }) => ({
       id: String(deal.id),
       dealDate: fromDayNumber(deal.day),

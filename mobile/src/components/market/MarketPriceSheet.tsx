@@ -10,7 +10,8 @@ import { EvidenceRow } from './EvidenceRow';
 function Evidence({ estimate }: { estimate: MarketEvidence }) {
   const t = useMarketText();
   const format = useFormat();
-  const { size, asOf, marketPrice, marketLow, marketHigh, recentSales, deals, otherWeightPct } = estimate;
+  const { size, asOf, marketPrice, marketLow, marketHigh, recentSales, pastError, deals, otherWeightPct } =
+    estimate;
   const price = (amount: number) => priceText({ price: amount, size }, format);
   return (
     <>
@@ -26,6 +27,13 @@ function Evidence({ estimate }: { estimate: MarketEvidence }) {
           {t('rangeMeaning')}
         </Text>
       </View>
+      <Notice
+        message={
+          pastError
+            ? t('pastError', { deals: format.count(pastError.deals), error: pastError.medianPct })
+            : t('unmeasured')
+        }
+      />
       {recentSales === 0 && size > 0 && <Notice message={t('noRecentSales')} />}
       <Section title={t('dealsTitle')} hint={t(size > 0 ? 'dealsHint' : 'dealsHintByArea')}>
         <View role="list">
