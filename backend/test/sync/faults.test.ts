@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { apiReply } from '../support/dealFiles';
 import { gatewayError, plainAnswer } from '../support/portal';
-import { emptySyncServer, leaseOn, saleOn, SEPTEMBER } from './support';
+import { emptySyncServer, saleOn, SEPTEMBER } from './support';
 
 const rig = emptySyncServer();
 const SALE = saleOn('2026-09-10');

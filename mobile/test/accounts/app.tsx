@@ -26,6 +26,8 @@ import { installFakeApi } from '../support/fakeApi';
 import { transaction } from '../support/fakeRecords';
 import { openSession, PASSWORD } from '../support/fakeRoutes';
 
+jest.mock('expo-notifications', () => require('../support/fakeNotifications'));
+
 // The router's test library swaps in Reanimated's mock, which lacks this hook.
 require('react-native-reanimated').useReducedMotion = () => true;
 

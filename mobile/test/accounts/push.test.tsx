@@ -1,18 +1,14 @@
 import { collectPushes } from '@apt/contract/api/alerts';
-import { screen } from '@testing-library/react-native';
-import { scheduleNotificationAsync } from 'expo-notifications/build/scheduleNotificationAsync';
+import { act, screen } from '@testing-library/react-native';
+import { isRunningInExpoGo } from 'expo';
 import { Platform } from 'react-native';
 import { createBackendPushChannel } from '@/lib/push/backendPushChannel';
 import { createLocalPushChannel } from '@/lib/push/localPushChannel';
+import { askForNotifications } from '@/lib/push/notifications';
+import { scheduleNotificationAsync } from '../support/fakeNotifications';
 import { freshInstall, openApp, pass, press, settle } from './app';
 
-jest.mock('expo-notifications/build/scheduleNotificationAsync', () => ({
-  scheduleNotificationAsync: jest.fn(),
-}));
-jest.mock('expo-notifications/build/NotificationPermissions', () => ({
-  getPermissionsAsync: async () => ({ granted: true }),
-  requestPermissionsAsync: async () => ({ granted: true }),
-}));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
 
 const api = freshInstall();
 const message = { id: '7', propertyId: '1', kind: 'listing', body: '가람마을: listings rose from 3 to 4' };
@@ -28,6 +24,7 @@ const notified = () => scheduleNotificationAsync.mock.calls.map(([{ content }]) 
 
 beforeEach(() => {
   scheduleNotificationAsync.mockClear();
+  isRunningInExpoGo.mockReturnValue(false);
   api.signIn();
 });
 
@@ -44,6 +41,15 @@ it('registers the device, and shows a push and its unread alert', async () => {
     expect(screen.getByText(text)).toBeTruthy();
   await press('Mark all as read');
   expect(screen.queryByText('Unread')).toBeNull();
+});
+
+it('shows a push in Expo Go: on Android within the app, since the notifications package cannot load there', async () => {
+  isRunningInExpoGo.mockReturnValue(true);
+  const push = createLocalPushChannel(askForNotifications);
+  await openApp('/', push);
+  act(() => push.emit(message));
+  const [inApp, bySystem] = [screen.queryAllByText(message.body).length, notified().length];
+  expect([inApp, bySystem]).toEqual(Platform.OS === 'android' ? [1, 0] : [0, 1]);
 });
 
 it('keeps the inbox current with notifications denied', async () => {

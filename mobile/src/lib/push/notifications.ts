@@ -1,23 +1,26 @@
 import type { PushMessage } from '@apt/contract/api/alerts';
-// The package's entry point sets up vendor push, which throws in Expo Go on Android.
-import { AndroidImportance } from 'expo-notifications/build/NotificationChannelManager.types';
-import {
-  getPermissionsAsync,
-  requestPermissionsAsync,
-} from 'expo-notifications/build/NotificationPermissions';
-import { addNotificationResponseReceivedListener } from 'expo-notifications/build/NotificationsEmitter';
-import { setNotificationHandler } from 'expo-notifications/build/NotificationsHandler';
-import { scheduleNotificationAsync } from 'expo-notifications/build/scheduleNotificationAsync';
-import { setNotificationChannelAsync } from 'expo-notifications/build/setNotificationChannelAsync';
+import { isRunningInExpoGo } from 'expo';
+import type * as ExpoNotifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { useWatchText } from '@/i18n/watch';
 import { openInbox } from './openInbox';
+import { showInApp } from './showInApp';
 
 const ANDROID_CHANNEL = 'alerts';
 
-export const areNotificationsAllowed = async (): Promise<boolean> => (await getPermissionsAsync()).granted;
+/** Null in Expo Go on Android, where SDK 56's package throws as it loads. A push then shows within the app. */
+function systemNotifications(): typeof ExpoNotifications | null {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return isRunningInExpoGo() && Platform.OS === 'android' ? null : require('expo-notifications');
+}
+
+export const areNotificationsAllowed = async (): Promise<boolean> =>
+  (await systemNotifications()?.getPermissionsAsync())?.granted ?? true;
 
 async function setUp(): Promise<void> {
-  setNotificationHandler({
+  const Notifications = systemNotifications();
+  if (!Notifications) return;
+  Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
@@ -25,13 +28,15 @@ async function setUp(): Promise<void> {
       shouldSetBadge: false,
     }),
   });
-  addNotificationResponseReceivedListener(openInbox);
-  // Android asks only once the app has a channel.
-  await setNotificationChannelAsync(ANDROID_CHANNEL, {
-    name: useWatchText.now('alerts'),
-    importance: AndroidImportance.HIGH,
-  });
-  await requestPermissionsAsync();
+  Notifications.addNotificationResponseReceivedListener(openInbox);
+  if (Platform.OS === 'android') {
+    // Android asks only once the app has a channel.
+    await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL, {
+      name: useWatchText.now('alerts'),
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
+  await Notifications.requestPermissionsAsync();
 }
 
 let settingUp: Promise<void> | undefined;
@@ -42,11 +47,13 @@ export async function askForNotifications(): Promise<boolean> {
   return areNotificationsAllowed();
 }
 
-export function showNotification({ propertyId, kind, body }: PushMessage): void {
+export function showNotification(message: PushMessage): void {
+  const Notifications = systemNotifications();
+  if (!Notifications) return showInApp(message);
   // A property's newer news replaces its older, so catching up does not fill the shade.
-  void scheduleNotificationAsync({
-    identifier: `${kind}-${propertyId}`,
-    content: { body },
-    trigger: { channelId: ANDROID_CHANNEL },
+  void Notifications.scheduleNotificationAsync({
+    identifier: `${message.kind}-${message.propertyId}`,
+    content: { body: message.body },
+    trigger: Platform.OS === 'android' ? { channelId: ANDROID_CHANNEL } : null,
   });
 }
