@@ -1,5 +1,5 @@
-import { districtCodeOf, type Region } from '../regions/region';
-import { ComplexNames, type NamedComplex } from './complexNames';
+import { districtCodeOf, provinceCodeOf, type Region } from '../regions/region';
+import { ComplexNames, type NamedComplex, type NamedParts } from './complexNames';
 import { findPlaces, type PlaceMention } from './placeMentions';
 import { placeNamesOf, type PlaceName } from './placeNames';
 import { findSpans, type Span } from './spans';
@@ -17,14 +17,17 @@ export interface Whereabouts {
 const narrowest = (codes: string[]): string[] =>
   [...new Set(codes)].filter((code) => !codes.some((other) => other !== code && other.startsWith(code)));
 
-/** `부산 트리마제` is not the one in Seoul, even if that is the only one in our tables. */
-const isPlacedElsewhere = ({ start, parts }: Span & { parts: NamedComplex[] }, places: PlaceMention[]) =>
-  places.some(
-    ({ end, codes }) =>
-      end === start - 1 &&
-      codes.length > 0 &&
-      !codes.some((code) => parts[0]!.regionCode.startsWith(districtCodeOf(code))),
-  );
+/** `부산 트리마제` and `트리마제 순천` are not the one in Seoul, even if that is the only one in our tables. */
+function fitsPlaces({ start, end, parts, needsPlace }: Span & NamedParts, places: PlaceMention[]): boolean {
+  const holdsIt = (areaOf: (code: string) => string) => (place: PlaceMention) =>
+    place.codes.some((code) => parts[0]!.regionCode.startsWith(areaOf(code)));
+  const settled = places.filter(({ codes }) => codes.length > 0);
+  const around = settled.filter((place) => place.start < start || place.start >= end);
+  const before = around.find((place) => place.end === start - 1);
+  if (before && !holdsIt(districtCodeOf)(before)) return false;
+  if (needsPlace) return settled.filter(({ codes }) => codes[0]!.length > 2).some(holdsIt(districtCodeOf));
+  return around.length === 0 || around.some(holdsIt(provinceCodeOf));
+}
 
 /** Finds our regions and complexes in headlines. It would rather miss one than name the wrong one. */
 export class Gazetteer {
@@ -33,16 +36,15 @@ export class Gazetteer {
 
   constructor(regions: Region[], complexes: NamedComplex[]) {
     this.places = placeNamesOf(regions);
-    this.complexes = new ComplexNames(complexes, (name) => this.places.get(name)?.doubtful === false);
+    this.complexes = new ComplexNames(complexes, this.places);
   }
 
   locate(headline: string): Whereabouts {
     const title = headline.replace(/ ?[·ㆍ・‧∙] ?/g, '·');
     const allPlaces = findPlaces(title, this.places);
-    const complexes = findSpans(title, (words) => {
-      const parts = this.complexes.named(words);
-      return parts && { parts };
-    }).filter((complex) => !isPlacedElsewhere(complex, allPlaces));
+    const complexes = findSpans(title, (words) => this.complexes.named(words)).filter((complex) =>
+      fitsPlaces(complex, allPlaces),
+    );
     const places = allPlaces.filter(
       (place) => !complexes.some(({ start, end }) => place.start >= start && place.start < end),
     );

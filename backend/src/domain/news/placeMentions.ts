@@ -12,8 +12,15 @@ type Candidate = Span & PlaceName;
 /** After one of these an everyday word is surely a place: 경기 아파트 is no business cycle. */
 const MARKET_WORD = new RegExp(`^ ?(${anyOf('아파트 집값 전셋값 미분양 [남북]부').source})`);
 const NOT_A_PLACE_AFTER = anyOf('(건설|부동산|주택|분양|내수|체감|실물)_$');
-/** 대구의 강남 and 제2의 판교 are somewhere else. */
-const COMPARISON = /(의|판) (강남|판교|분당|대치동|여의도)$/;
+/** 대구의 강남 is somewhere else, 여의도 정치권 is parliament, 여야 대치 a stand-off and 고양이 a cat. */
+const FIGURES_OF_SPEECH = new RegExp(
+  anyOf(
+    '[의판]\\s(강남|판교|분당|대치동|여의도)(?![구\\d]) 용산_대통령실 여의도_(정치권|정가|증권가|면적) 세종_관가',
+    '(여야|조합|시공사|노조|강대강|극한|팽팽한|[와과])\\s대치(?![동·\\d]) 대치_(국면|정국|상태|장기화|끝)',
+    '(보증금|월세|채권)_상계 상계_처리 (현장|실시간)_중계 고양이 (의지|의식|사기)_고양',
+  ),
+  'g',
+);
 
 const liesIn = (inner: string[], outer: string[]): boolean =>
   inner.every((code) => outer.some((parent) => code.startsWith(parent)));
@@ -21,12 +28,17 @@ const liesIn = (inner: string[], outer: string[]): boolean =>
 const provinceOf = ([code]: string[]): string[] => [code!.slice(0, 2)];
 const isCertain = ({ doubtful, meanings }: Candidate): boolean => !doubtful && meanings.length === 1;
 
+/** In 도곡동 경남 or 부산 송도, the second word is a building or a quarter of the first place. */
+const isBorrowedBy = ({ doubtful, meanings }: Candidate, [code]: string[]): boolean =>
+  !doubtful &&
+  meanings.every((meaning) => meaning[0]!.length !== code!.length && !liesIn([code!], provinceOf(meaning)));
+
 /** The meanings that the rest of the headline allows. */
 function plausibleMeanings(title: string, candidates: Candidate[], at: number): string[][] {
   const { [at - 1]: before, [at]: self, [at + 1]: after } = candidates;
   const { start, end, meanings, doubtful } = self!;
-  if (isCertain(self!)) return meanings;
   const gapBefore = before && title.slice(before.end, start);
+  if (isCertain(self!)) return gapBefore === ' ' && isBorrowedBy(before!, meanings[0]!) ? [] : meanings;
   const gapAfter = after && title.slice(end, after.start);
   const inside = (parents: string[][]) =>
     meanings.filter((meaning) => parents.some((parent) => liesIn(meaning, parent)));
@@ -47,16 +59,16 @@ function plausibleMeanings(title: string, candidates: Candidate[], at: number): 
 }
 
 export function findPlaces(title: string, names: Map<string, PlaceName>): PlaceMention[] {
-  const candidates = findSpans(title, (words) => names.get(zoneKey(words.replace(/ (?=\d)/, '')))).filter(
-    ({ end }) => !COMPARISON.test(title.slice(0, end)),
-  );
+  const literal = title.replace(FIGURES_OF_SPEECH, (figure) => '…'.repeat(figure.length));
+  const candidates = findSpans(literal, (words) => names.get(zoneKey(words.replace(/ (?=\d)/, ''))));
   const mentions = candidates.flatMap(({ start, end }, at) => {
     const meanings = plausibleMeanings(title, candidates, at);
     return meanings.length === 0 ? [] : [{ start, end, codes: meanings.length === 1 ? meanings[0]! : [] }];
   });
   // 수원 영통구 is one ward, not all of the city's.
-  return mentions.map((mention, at) => {
-    const next = mentions[at + 1]?.codes ?? [];
-    return next.length > 0 && liesIn(next, mention.codes) ? { ...mention, codes: next } : mention;
-  });
+  for (let at = mentions.length - 1; at > 0; at--) {
+    const [wider, { codes }] = [mentions[at - 1]!, mentions[at]!];
+    if (codes.length > 0 && liesIn(codes, wider.codes)) wider.codes = codes;
+  }
+  return mentions;
 }
