@@ -14,7 +14,7 @@ export function cleanCell(cell: string | undefined): string | undefined {
 
 /** A comma only ever groups thousands: `84,97` is refused, not read as 8,497. */
 export const readNumber = (text: string): number | null =>
-  /^[+-]?(\d+|[1-9]\d{0,2}(,\d{3})+)(\.\d+)?$/.test(text) ? Number(text.replaceAll(',', '')) : null;
+  /^[+-]?(?=\.?\d)(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?$/.test(text) ? Number(text.replaceAll(',', '')) : null;
 
 const SPELT_DATE = /^(\d{4})\s*[-./년]\s*(\d{1,2})\s*[-./월]\s*(\d{1,2})\s*[.일]?(?:[ T]\d{1,2}:[\d:.]+)?$/;
 const SPELT_MONTH = /^(\d{4})\s*[-./년]?\s*(\d{1,2})\s*[.월]?$/;

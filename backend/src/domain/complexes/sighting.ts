@@ -64,10 +64,11 @@ const DESCRIBING_FIELDS = [
   ...Object.keys(UNDESCRIBED),
 ] as (keyof Description)[];
 
+const vagueness = ({ lot, yearBuilt, aptSeq }: Description): number =>
+  (lot ? 0 : 4) + (yearBuilt ? 0 : 2) + (aptSeq ? 0 : 1);
+
 /** An order in which ids play no part. Fuller descriptions come first, so that a vague one finds all its candidates. */
 export function compareDescriptions(one: Description, other: Description): number {
-  const vagueness = ({ lot, yearBuilt, aptSeq }: Description) =>
-    (lot ? 0 : 4) + (yearBuilt ? 0 : 2) + (aptSeq ? 0 : 1);
   const field = DESCRIBING_FIELDS.find((name) => one[name] !== other[name]);
   if (!field) return 0;
   return (

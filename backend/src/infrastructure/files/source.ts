@@ -1,10 +1,10 @@
 import { buffer, text } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import { refusedFile } from '../../domain/refusal';
 import { CHUNK_BYTES, firstBytes, unpackedBytes } from './bytes';
 import { delimitedRows, previewDelimited, type Row } from './delimited';
+import { encodingOf } from './encoding';
 import { FILE_LIMITS } from './limits';
 import { isWorkbook, workbookAsCsv } from './workbook';
 
@@ -56,8 +56,7 @@ export async function openSource(path: string, onRead?: (bytes: number) => void)
   if (start.toString('latin1', 0, PMTILES_MARK.length) === PMTILES_MARK) return openTileArchive(path);
   if (isWorkbook(start)) return openWorkbook(path);
 
-  const encoding: string = chardet.detect(start) ?? '';
-  if (!iconv.encodingExists(encoding)) throw refusedFile('The file is not text in a known encoding');
+  const encoding = await encodingOf(unpackedBytes(path, FILE_LIMITS.table));
   const head = iconv.decode(start, encoding);
   const { delimiter, rows } = previewDelimited(head);
   const readText = (limit: number) => decode(unpackedBytes(path, limit, onRead), encoding);

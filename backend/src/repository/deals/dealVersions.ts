@@ -64,16 +64,13 @@ const flag = (value: boolean | null): string => (value === null ? NULL : value ?
 /** No field is free text, so the lines are written with no escaping. */
 export function dealRows(revision: number, edits: DealEdit[]): DraftRows {
   const endedIds: number[] = [];
-  let lines = '';
+  const lines: string[] = [];
   for (const { id, deal, outcome } of edits) {
     if (outcome !== 'added') endedIds.push(id);
     if (outcome === 'forgotten') continue;
-    lines +=
-      `${id}\t${deal.propertyId}\t${deal.areaM2}\t${deal.dealDate}\t${sizeOf(deal.areaM2)}\t${deal.price}\t` +
-      `${deal.monthlyRent ?? NULL}\t${deal.floor ?? NULL}\t${deal.kind}\t${flag(deal.cancelled)}\t${flag(deal.direct)}\t` +
-      `${flag(deal.renewal)}\t${flag(deal.share)}\t${flag(outcome === 'withdrawn')}\t${deal.sightingId}\t${revision}\n`;
+    lines.push([id, deal.propertyId, deal.areaM2, deal.dealDate, sizeOf(deal.areaM2), deal.price, deal.monthlyRent ?? NULL, deal.floor ?? NULL, deal.kind, flag(deal.cancelled), flag(deal.direct), flag(deal.renewal), flag(deal.share), flag(outcome === 'withdrawn'), deal.sightingId, `${revision}\n`].join('\t'));
   }
-  return { target: COPY_TARGET, lines, endedIds };
+  return { target: COPY_TARGET, lines: lines.join(''), endedIds };
 }
 
 export async function endVersions(tx: Db, revision: number, ids: number[]): Promise<void> {
