@@ -2,6 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState } from 'react';
 import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useControlName } from './useControlName';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
   /** What a screen reader says. */
@@ -14,13 +15,21 @@ const DISABLED = { opacity: 0.4 };
 const DIMMED = { opacity: 0.75 };
 const PRESSED = { ...DIMMED, transform: [{ scale: 0.97 }] };
 
-export function Tap({ label, onPress, role = 'button', style, disabled, ...props }: TapProps) {
+export function Tap({
+  label,
+  'aria-label': spoken = label,
+  onPress,
+  role = 'button',
+  style,
+  disabled,
+  ...props
+}: TapProps) {
   const [held, setHeld] = useState(false);
   const pressedLook = useReducedMotion() ? DIMMED : PRESSED;
   return (
     <Pressable
       role={role}
-      aria-label={label}
+      {...useControlName(spoken)}
       disabled={disabled}
       onPressIn={() => setHeld(true)}
       onPressOut={() => setHeld(false)}
