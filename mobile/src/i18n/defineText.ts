@@ -13,6 +13,8 @@ void i18next.use(initReactI18next).init({
   lng: usePreferences.getState().language,
   resources: {},
   keySeparator: false,
+  saveMissing: true,
+  missingKeyHandler: (_languages, namespace, key) => console.error(`No text for ${namespace}:${key}`),
   // React escapes what it renders.
   interpolation: { escapeValue: false },
 });

@@ -20,11 +20,12 @@ const light = {
   redTint: '#FDEDED',
 
   // Darker twins that keep small text at 4.5:1 on every ground.
-  accentText: '#C23A08',
+  accentText: '#CE3300',
   greenText: '#187A47',
   blueText: '#1A63C9',
   redText: '#C62A30',
-  action: '#D6410A',
+  /** The accent as a ground for small text. */
+  action: '#DE3700',
   onAction: '#FFFFFF',
 };
 

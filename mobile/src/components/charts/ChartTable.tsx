@@ -1,9 +1,10 @@
 import { useMemo, useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { PillChoice, Sheet, Text, WideButton } from '@/components/ui';
 import { useChartText } from '@/i18n/charts';
 import { useCommonText } from '@/i18n/common';
 import { useFormat } from '@/i18n/format';
+import { useFontScale } from '@/theme/useFontScale';
 import { readBuckets } from './buckets';
 import type { ChartModel } from './model';
 import { SaveCsvButton } from './SaveCsvButton';
@@ -35,7 +36,7 @@ export function ChartTable({ title, model, view, initialGrain, onClosed }: Chart
     [model, grain, view],
   );
   const columns = readColumns(model);
-  const cell = { width: COLUMN_WIDTH * useWindowDimensions().fontScale, flexGrow: 1 };
+  const cell = { width: COLUMN_WIDTH * useFontScale(), flexGrow: 1 };
 
   return (
     <Sheet

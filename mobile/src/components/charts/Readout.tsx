@@ -1,7 +1,8 @@
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { DASH, useFormat } from '@/i18n/format';
+import { useFontScale } from '@/theme/useFontScale';
 import type { Bucket } from './buckets';
 import { SeriesKey } from './Legend';
 import type { ChartModel } from './model';
@@ -18,7 +19,7 @@ const styles = StyleSheet.create({
 /** Stands above the plot, where no finger hides it. Its cells keep their places as the values change. */
 export const Readout = memo(function Readout({ model, bucket }: { model: ChartModel; bucket?: Bucket }) {
   const format = useFormat();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View testID="chart-readout">
       <Text variant="caption" weight="strong">

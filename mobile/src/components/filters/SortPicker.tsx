@@ -1,5 +1,5 @@
 import { PROPERTY_SORTS, type PropertySort } from '@apt/contract/api/properties';
-import { PillChoice, SheetChoice } from '@/components/ui';
+import { PillChoice, PillMenu } from '@/components/ui';
 import { useSortText } from '@/i18n/sorts';
 
 interface SortPickerProps {
@@ -10,7 +10,7 @@ interface SortPickerProps {
 }
 
 export function SortPicker({ compact, ...choice }: SortPickerProps) {
-  const Choice = compact ? SheetChoice : PillChoice;
+  const Choice = compact ? PillMenu : PillChoice;
   const t = useSortText();
   const options = PROPERTY_SORTS.map((value) => ({ value, label: t(value) }));
   return <Choice label={t('sort')} options={options} {...choice} />;

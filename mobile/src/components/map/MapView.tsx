@@ -6,6 +6,7 @@ import { scheduleOnUI } from 'react-native-worklets';
 import { Text } from '@/components/ui';
 import { useMapText } from '@/i18n/map';
 import { useMapColors } from '@/theme/mapColors';
+import { useFontScale } from '@/theme/useFontScale';
 import { cameraAt, offsetFrom, regionOf, worldSize, zoomedAbout, type Size } from './camera';
 import { GroundLayer } from './GroundLayer';
 import { MarkerLayer } from './MarkerLayer';
@@ -47,7 +48,7 @@ export function MapView({
   useEffect(() => onRegionChange(regionOf(frame)), [frame, onRegionChange]);
 
   const { labels, credit } = useTileLabels(frame);
-  const textScale = Math.min(Math.max(window.fontScale, 1), MAX_TEXT_SCALE);
+  const textScale = Math.min(Math.max(useFontScale(), 1), MAX_TEXT_SCALE);
   // Deferred, so that React lays out and draws new markers in slices between frames.
   const content = useDeferredValue(
     useMemo(

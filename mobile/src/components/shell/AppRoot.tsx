@@ -2,12 +2,13 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ToastOutlet } from '@/components/ui';
 import { createBackendPushChannel } from '@/lib/push/backendPushChannel';
 import { useIsRestored } from '@/store/deviceStore';
 import { usePreferences } from '@/store/preferences';
-import { fontFiles } from '@/theme/fontFiles';
+import { fontFiles } from '@/theme/fonts';
 import { ThemeRoot } from '@/theme/ThemeRoot';
 import { DataRoot, useIsDataRestored } from './DataRoot';
 import { SignInSheet } from './SignInSheet';
@@ -20,7 +21,9 @@ const pushChannel = createBackendPushChannel();
 export function AppRoot() {
   const [fontsLoaded, fontError] = useFonts({ ...fontFiles, ...Ionicons.font });
   const dataRestored = useIsDataRestored();
-  const ready = useIsRestored(usePreferences) && dataRestored && (fontsLoaded || fontError !== null);
+  // A browser swaps a font in when it arrives, and a phone does not.
+  const fontsSettled = fontsLoaded || fontError !== null || Platform.OS === 'web';
+  const ready = useIsRestored(usePreferences) && dataRestored && fontsSettled;
 
   useEffect(() => {
     if (ready) void SplashScreen.hideAsync();

@@ -1,17 +1,18 @@
 import type { Trend } from '@apt/contract/api/trends';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { DateRange } from '@/components/charts';
 import { Change, Text } from '@/components/ui';
 import { DASH, useFormat } from '@/i18n/format';
 import { useTrendText } from '@/i18n/trends';
+import { useFontScale } from '@/theme/useFontScale';
 import { headlinesOf } from './headlines';
 
 const NARROWEST = 88;
 
 function Headline({ label, value, note }: { label: string; value: ReactNode; note: string | null }) {
   return (
-    <View className="grow gap-0.5" style={{ flexBasis: NARROWEST * useWindowDimensions().fontScale }}>
+    <View className="grow gap-0.5" style={{ flexBasis: NARROWEST * useFontScale() }}>
       <Text variant="caption" color="secondary">
         {label}
       </Text>

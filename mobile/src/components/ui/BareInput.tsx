@@ -1,6 +1,7 @@
 import { TextInput, type TextInputProps } from 'react-native';
-import { fontFamilies, typeScale } from '@/theme/typography';
+import { fontFamilies, MAX_FONT_SCALE, typeScale } from '@/theme/typography';
 import { useColors } from '@/theme/useColors';
+import { BROWSER_FONT_SCALE } from '@/theme/useFontScale';
 
 export interface BareInputProps extends TextInputProps {
   label: string;
@@ -12,10 +13,11 @@ export function BareInput({ label, ...props }: BareInputProps) {
     <TextInput
       aria-label={label}
       placeholderTextColor={colors.secondary}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       cursorColor={colors.accent}
       style={{
         fontFamily: fontFamilies.regular,
-        fontSize: typeScale.body.fontSize,
+        fontSize: typeScale.body.fontSize * Math.min(BROWSER_FONT_SCALE, MAX_FONT_SCALE),
         color: colors.body,
         outlineColor: colors.accent,
       }}

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import {
   BackHandler,
+  Keyboard,
   KeyboardAvoidingView,
   Platform,
   Pressable,
@@ -10,12 +11,14 @@ import {
 } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonText } from '@/i18n/common';
 import { UnderTabBar, useBottomClearance } from './clearance';
 import { Footer } from './Page';
 import { RoundButton } from './RoundButton';
 import { Text } from './Text';
 import { ToastOutlet } from './ToastOutlet';
+import { useSheetTurn } from './useSheetTurn';
 
 // The modal always listens for Android's back button, which the web reports as an error.
 if (Platform.OS === 'web') BackHandler.addEventListener = () => ({ remove() {} });
@@ -24,7 +27,7 @@ interface SheetProps {
   open: boolean;
   title: string;
   onClose(): void;
-  /** After it has slid away. iOS cannot present another sheet before then. */
+  /** After it has slid away. iOS can present nothing else before then. */
   onHidden?(): void;
   /** One wide button that names the result. */
   footer?: ReactNode;
@@ -44,6 +47,7 @@ function SheetScroller({ children }: PropsWithChildren) {
   );
 }
 
+/** One sheet shows at a time, so none may be rendered within another. */
 export function Sheet({
   open,
   title,
@@ -56,12 +60,15 @@ export function Sheet({
   const t = useCommonText();
   const { width, height } = useWindowDimensions();
   const duration = useReducedMotion() ? 1 : 220;
+  const { top } = useSafeAreaInsets();
+  const turn = useSheetTurn(open, onHidden);
   return (
     <Modal
-      isVisible={open}
+      isVisible={turn.visible}
       aria-label={title}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      onModalWillShow={Keyboard.dismiss}
+      onModalHide={turn.end}
       customBackdrop={
         <Pressable
           aria-hidden
@@ -77,12 +84,18 @@ export function Sheet({
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={1}
+      useNativeDriver={Platform.OS !== 'web'}
       statusBarTranslucent
+      navigationBarTranslucent
       style={{ margin: 0 }}
     >
-      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1 justify-end">
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        style={{ flex: 1, justifyContent: 'flex-end', paddingTop: top }}
+      >
         <View
-          className={`max-h-[88%] w-full max-w-page self-center rounded-t-floating bg-surface ${scroll ? '' : 'flex-1'}`}
+          className={`max-h-[94%] w-full max-w-page self-center rounded-t-floating bg-surface ${scroll ? '' : 'flex-1'}`}
         >
           <View className="mt-2 h-1 w-10 self-center rounded-full bg-faint" />
           <View className="flex-row items-center gap-3 px-5 py-2">
@@ -94,10 +107,10 @@ export function Sheet({
           <UnderTabBar value={false}>
             {scroll ? <SheetScroller>{children}</SheetScroller> : <View className="flex-1">{children}</View>}
             {footer ? <Footer>{footer}</Footer> : null}
-            <ToastOutlet inSheet />
           </UnderTabBar>
         </View>
       </KeyboardAvoidingView>
+      <ToastOutlet inSheet />
     </Modal>
   );
 }

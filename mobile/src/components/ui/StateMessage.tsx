@@ -13,13 +13,13 @@ export interface StateMessageProps {
 export function StateMessage({ icon, message, action }: StateMessageProps) {
   return (
     <View className="items-center gap-4 px-4 py-10">
-      <View className="h-16 w-16 items-center justify-center rounded-full bg-accent-tint">
-        <Icon name={icon} size={28} color="accent" />
+      <View className="h-20 w-20 items-center justify-center rounded-full bg-accent-tint">
+        <Icon name={icon} size={36} color="accent" />
       </View>
       <Text weight="strong" className="text-center">
         {message}
       </Text>
-      {action && <WideButton look="tinted" className="max-w-full" {...action} />}
+      {action && <WideButton look="tinted" className="min-w-40 max-w-full" {...action} />}
     </View>
   );
 }

@@ -1,70 +1,66 @@
-import { useEffect, useId } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { create } from 'zustand';
-import { hideToast, useToast } from '@/store/toast';
+import { useEffect } from 'react';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { hideToast, useToast, type Toast } from '@/store/toast';
 import { floating } from '@/theme/elevation';
-import { TAB_BAR, useBottomClearance } from './clearance';
+import { useIsAnySheetShown } from './useSheetTurn';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
 const SHOWN_MS = { plain: 4000, withAction: 10_000 };
 
-const useSheetOutlets = create(() => ({ ids: [] as string[] }));
+/** Above a sheet's button, or above the tab bar and the map's buttons. */
+const LIFT = { inSheet: 84, onPage: 148 };
 
-/** A sheet covers the whole app, so while any is open the toast shows in the topmost. */
-function useIsOnTop(inSheet: boolean): boolean {
-  const id = useId();
+function ToastCard({ toast }: { toast: Toast }) {
   useEffect(() => {
-    if (!inSheet) return;
-    useSheetOutlets.setState(({ ids }) => ({ ids: [...ids, id] }));
-    return () => useSheetOutlets.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-  }, [id, inSheet]);
-  return useSheetOutlets(({ ids }) => ids.at(-1) === (inSheet ? id : undefined));
-}
-
-export function ToastOutlet({ inSheet = false }: { inSheet?: boolean }) {
-  const onTop = useIsOnTop(inSheet);
-  const toast = useToast((state) => (onTop ? state.toast : null));
-  const bottom = useBottomClearance() + TAB_BAR.height + TAB_BAR.margin;
-
-  useEffect(() => {
-    if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(hideToast, toast.action ? SHOWN_MS.withAction : SHOWN_MS.plain);
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
   const { message, action } = toast;
   return (
     <View
-      pointerEvents={action ? 'box-none' : 'none'}
-      className="absolute inset-x-5 items-center"
-      style={{ bottom }}
+      role="alert"
+      className="min-h-12 max-w-full flex-row items-center gap-3 rounded-card bg-body px-4"
+      style={floating}
     >
-      <View
-        role="alert"
-        className="min-h-12 max-w-full flex-row items-center gap-3 rounded-card bg-body px-4"
-        style={floating}
-      >
-        <Text variant="label" color="surface" className="shrink py-3">
-          {message}
-        </Text>
-        {action && (
-          <Tap
-            label={action.label}
-            className="min-h-11 justify-center"
-            onPress={() => {
-              hideToast();
-              action.onPress();
-            }}
-          >
-            <Text variant="label" weight="heavy" color="surface" className="underline">
-              {action.label}
-            </Text>
-          </Tap>
-        )}
-      </View>
+      <Text variant="label" color="surface" className="shrink py-3">
+        {message}
+      </Text>
+      {action && (
+        <Tap
+          label={action.label}
+          className="min-h-11 justify-center"
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+        >
+          <Text variant="label" weight="heavy" color="surface" className="underline">
+            {action.label}
+          </Text>
+        </Tap>
+      )}
     </View>
+  );
+}
+
+/** A sheet covers the whole app, so while one is open the toast shows in it. */
+export function ToastOutlet({ inSheet = false }: { inSheet?: boolean }) {
+  const onTop = useIsAnySheetShown() === inSheet;
+  const toast = useToast((state) => (onTop ? state.toast : null));
+  const marginBottom = useSafeAreaInsets().bottom + (inSheet ? LIFT.inSheet : LIFT.onPage);
+  return (
+    <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      <View
+        pointerEvents={toast?.action ? 'box-none' : 'none'}
+        className="mx-5 mt-auto items-center"
+        style={{ marginBottom }}
+      >
+        {toast && <ToastCard toast={toast} />}
+      </View>
+    </KeyboardAvoidingView>
   );
 }

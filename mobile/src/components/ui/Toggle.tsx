@@ -26,7 +26,7 @@ export function Toggle<Value>({ label, options, value, onChange }: ChoiceProps<V
           onPress={() => {}}
           height={height}
           backgroundColor={colors.muted}
-          buttonColor={colors.body}
+          buttonColor={colors.accentTint}
           animationDuration={useReducedMotion() ? 0 : 120}
         />
       </View>
@@ -38,12 +38,12 @@ export function Toggle<Value>({ label, options, value, onChange }: ChoiceProps<V
             label={option.label}
             aria-checked={index === chosen}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-1 justify-center px-1"
+            className={`min-h-11 flex-1 justify-center rounded-full border px-0.5 ${index === chosen ? 'border-accent' : 'border-transparent'}`}
           >
             <Text
               variant="label"
               weight="strong"
-              color={index === chosen ? 'surface' : 'secondary'}
+              color={index === chosen ? 'accentText' : 'secondary'}
               className="text-center"
             >
               {option.label}

@@ -5,11 +5,14 @@ import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
 
 const LOOKS = {
-  main: { ground: 'bg-action', color: 'onAction' },
+  main: { ground: 'bg-accent', color: 'onAction' },
   tinted: { ground: 'bg-accent-tint', color: 'accentText' },
   quiet: { ground: 'bg-muted', color: 'body' },
   danger: { ground: 'bg-red-tint', color: 'redText' },
 } as const;
+
+// It starts larger than other labels, and ends as large as they do.
+const MAIN_LABEL = { variant: 'action', maxFontSizeMultiplier: 1.7 } as const;
 
 interface WideButtonProps extends TapProps {
   look?: keyof typeof LOOKS;
@@ -30,7 +33,7 @@ export function WideButton({
   return (
     <Tap
       disabled={disabled || busy}
-      className={`min-h-[52px] flex-row items-center justify-center gap-2 rounded-card px-5 py-2 ${ground} ${className}`}
+      className={`min-h-[52px] flex-row items-center justify-center gap-2 rounded-card px-4 py-1.5 ${ground} ${className}`}
       {...props}
     >
       {busy ? (
@@ -38,7 +41,11 @@ export function WideButton({
       ) : (
         icon && <Icon name={icon} color={color} />
       )}
-      <Text weight="strong" color={color} className="shrink text-center">
+      <Text
+        {...(look === 'main' ? MAIN_LABEL : { weight: 'strong' })}
+        color={color}
+        className="shrink text-center"
+      >
         {props.label}
       </Text>
     </Tap>

@@ -16,7 +16,6 @@ export { AgeMark, Pending, QueryView } from './QueryView';
 export { RoundButton } from './RoundButton';
 export { Hairline, Panel, Section } from './Section';
 export { Sheet } from './Sheet';
-export { SheetChoice } from './SheetChoice';
 export { StateMessage } from './StateMessage';
 export { SwitchRow } from './SwitchRow';
 export { TabStrip } from './TabStrip';

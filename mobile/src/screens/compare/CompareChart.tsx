@@ -1,10 +1,11 @@
 import { useMemo, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { ChartGhost, TimeChart } from '@/components/charts';
 import { AgeMark, Notice, Pending, Toggle } from '@/components/ui';
 import { useCommonText } from '@/i18n/common';
 import { useCompareText } from '@/i18n/compare';
 import { useTrend } from '@/lib/api/trends';
+import { useFontScale } from '@/theme/useFontScale';
 import { comparisonChart } from './comparisonChart';
 import type { Side, Sides } from './sides';
 
@@ -18,7 +19,7 @@ export function CompareChart({ sides }: { sides: Sides }) {
   const common = useCommonText();
   const [kind, setKind] = useState<(typeof KINDS)[number]>('sale');
   const [scale, setScale] = useState<(typeof SCALES)[number]>('price');
-  const toggleWidth = { flexBasis: NARROWEST_TOGGLE * useWindowDimensions().fontScale };
+  const toggleWidth = { flexBasis: NARROWEST_TOGGLE * useFontScale() };
   const rebased = scale === 'rebased';
 
   const sidesByArea = sides.filter(({ figures }) => figures?.size === 0).length;

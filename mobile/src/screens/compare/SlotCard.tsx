@@ -1,8 +1,9 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { Slot } from '@/components/property/comparison';
 import { SizePicker } from '@/components/property/SizePicker';
 import { Icon, Tag, Tap, Text } from '@/components/ui';
 import { useCompareText } from '@/i18n/compare';
+import { useFontScale } from '@/theme/useFontScale';
 import { SLOT_LOOKS, type Side } from './sides';
 
 const NARROWEST = 130;
@@ -17,7 +18,7 @@ interface SlotCardProps {
 export function SlotCard({ slot, side, onChoose, onResize }: SlotCardProps) {
   const t = useCompareText();
   const { letter, color } = SLOT_LOOKS[slot];
-  const width = { flexBasis: NARROWEST * useWindowDimensions().fontScale };
+  const width = { flexBasis: NARROWEST * useFontScale() };
 
   if (!side) {
     const label = t('choose', { slot: letter });

@@ -9,6 +9,7 @@ import { RegistersTab } from '@/components/registers/RegistersTab';
 import { SchoolTab } from '@/components/schools/SchoolTab';
 import { AgeMark, TabStrip } from '@/components/ui';
 import { useDetailText } from '@/i18n/detail';
+import { useFontScale } from '@/theme/useFontScale';
 import { isHome } from './homes';
 import { PricesTab } from './PricesTab';
 import { PropertyFacts } from './PropertyFacts';
@@ -40,7 +41,8 @@ export function PropertyTabs({ property, figures, updatedAt }: PropertyTabsProps
   const t = useDetailText();
   const view = usePropertyView();
   const scroller = useRef<ScrollView>(null);
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const tabs = tabsOf(property);
   const tab = tabs.find((offered) => offered === view.tab) ?? 'prices';
   const propertyId = property.id;

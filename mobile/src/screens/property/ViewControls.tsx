@@ -1,11 +1,12 @@
 import type { PropertyDetail } from '@apt/contract/api/properties';
 import { DEAL_KINDS, type DealKind } from '@apt/contract/vocabulary';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { SizePicker } from '@/components/property/SizePicker';
 import { Toggle } from '@/components/ui';
 import { useCommonText } from '@/i18n/common';
 import { useFormat } from '@/i18n/format';
 import { usePropertyText } from '@/i18n/property';
+import { useFontScale } from '@/theme/useFontScale';
 import { changeView } from './usePropertyView';
 
 const NARROWEST_TOGGLE = { ko: 150, en: 200 };
@@ -20,7 +21,7 @@ interface ViewControlsProps {
 export function ViewControls({ property, size, kind }: ViewControlsProps) {
   const t = usePropertyText();
   const common = useCommonText();
-  const flexBasis = NARROWEST_TOGGLE[useFormat().language] * useWindowDimensions().fontScale;
+  const flexBasis = NARROWEST_TOGGLE[useFormat().language] * useFontScale();
   return (
     <View className="flex-row flex-wrap items-center gap-2 pb-2 pt-3">
       <View className="max-w-full grow">
