@@ -1,7 +1,7 @@
 import { mean, sum } from 'd3-array';
 import { FORECAST_YEARS } from '@apt/contract/api/forecast';
 import { clamp } from '../market/numbers';
-import { DAMPING, fadingOver } from './baselines';
+import { fadingOver } from './baselines';
 import type { Cohort, Member } from './cohort';
 import { dot, ExampleSums, fitRidge } from './ridge';
 import { standardiser } from './standardise';
@@ -9,7 +9,8 @@ import { LOCAL_VARIABLES, MARKET_VARIABLES } from './variables';
 
 /** A shorter history shows one phase of a cycle, so only part of its drift is believed. */
 const FULL_CYCLE_YEARS = 8;
-const LAST_QUARTER_SHARE = 0.3;
+/** The share of last year's unusual change that the next year keeps. */
+const MOMENTUM = 0.3;
 /** The share of the last three years' unusual change that each year after the first gives back. */
 const REVERSAL = 0.15;
 const LOCAL = { memoryYears: 5, penalty: 200, penaltyPerExample: 0.3, trust: 0.5, largestMiss: 0.25 };
@@ -33,10 +34,9 @@ function basePath(
   years: number,
 ): number {
   const drift = seen * Math.min(1, history / FULL_CYCLE_YEARS);
-  const quickening = 4 * market.cityChange3m - market.cityChange1y || 0;
-  const pace = variables.districtChange1y + LAST_QUARTER_SHARE * quickening;
+  const unusual = variables.districtChange1y - drift;
   const runUp = market.cityChange3y - 3 * seen || 0;
-  return drift * years + DAMPING * (pace - drift) * fadingOver(years) - REVERSAL * (years - 1) * runUp;
+  return drift * years + MOMENTUM * unusual * fadingOver(years) - REVERSAL * (years - 1) * runUp;
 }
 
 export function lessonOf(cohort: Cohort): Lesson | null {

@@ -64,11 +64,10 @@ export function* bandsKnownIn(month: number, trials: Trial[]): Steps<Band[]> {
     // Forecasts that overlap share their errors, so a calm spell or two must not make the band narrow.
     const periods = originsOf(known) / years;
     const measured = quantile(errorsOf(known), BAND_SHARE) ?? 0;
+    const blended = (measured * periods + unmeasuredHalfWidth(years)) / (periods + 1);
     bands.push({
-      halfWidth: Math.max(
-        bands.at(-1)?.halfWidth ?? 0,
-        (measured * periods + unmeasuredHalfWidth(years)) / (periods + 1),
-      ),
+      // As with any prediction interval, few observations widen it.
+      halfWidth: Math.max(bands.at(-1)?.halfWidth ?? 0, blended * Math.sqrt(1 + 1 / (periods + 1))),
       pastError: originsOf(scored) >= FEWEST_ORIGINS ? mean(errorsOf(scored))! : null,
     });
   }
