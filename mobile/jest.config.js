@@ -17,7 +17,10 @@ const onPlatform = (platform) => ({
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
-  moduleNameMapper: { '\\.css$': '<rootDir>/test/support/noStyles.js', '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '\\.(css|otf)$': '<rootDir>/test/support/emptyAsset.js',
+    '^@/(.*)$': '<rootDir>/src/$1',
+  },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED.join('|')})`,
