@@ -137,6 +137,7 @@ export type SizeDetail = z.infer<typeof sizeDetail>;
 export const propertyDetail = propertySummary.extend({
   roadAddress: z.string().nullable(),
   formerNames: z.array(z.string()),
+  hasRegisters: z.boolean(),
   /** The development zone that it is, or lies in. `complexId` is the complex on a reconstruction zone's lot. */
   zone: z
     .object({

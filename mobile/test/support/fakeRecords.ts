@@ -7,6 +7,7 @@ export const property = {
   address: '서울특별시 강남구 대치동 901',
   roadAddress: null,
   formerNames: [],
+  hasRegisters: false,
   lat: 37.5,
   lng: 127.06,
   regionCode: '1168010600',

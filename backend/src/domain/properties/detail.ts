@@ -7,6 +7,7 @@ export interface DetailExtras {
   announced: { size: number; year: number; price: number }[];
   listings: { size: number; lowest: number; count: number }[];
   zone: PropertyDetail['zone'];
+  hasRegisters: boolean;
 }
 
 function toSizeDetail(size: number, facts: SizeFacts | undefined, extras: DetailExtras): SizeDetail {
@@ -50,6 +51,7 @@ export function toDetail(property: CatalogueEntry, extras: DetailExtras): Proper
     roadAddress: property.roadAddress,
     formerNames: property.formerNames,
     zone: extras.zone,
+    hasRegisters: extras.hasRegisters,
     sizes: sizes.map((size) =>
       toSizeDetail(
         size,

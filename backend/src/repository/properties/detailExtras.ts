@@ -4,6 +4,8 @@ import type { Db } from '../../infrastructure/database/database';
 import { announcedPrices } from '../schema/announced';
 import { developmentAreas, developmentLinks } from '../schema/development';
 import { listingFigures } from '../schema/listings';
+import { properties } from '../schema/properties';
+import { registers } from '../schema/registers';
 
 export async function readDetailExtras(db: Db, propertyId: number): Promise<DetailExtras> {
   const { rows } = await db.execute<Pick<DetailExtras, keyof DetailExtras>>(sql`
@@ -20,6 +22,10 @@ export async function readDetailExtras(db: Db, propertyId: number): Promise<Deta
         select json_build_object('id', id::text, 'kind', kind, 'stage', stage, 'complexId', complex_id::text)
         from ${developmentLinks} join ${developmentAreas} on id = area_id
         where ${propertyId} in (property_id, complex_id) order by id limit 1
-      ) as zone`);
+      ) as zone,
+      exists(
+        select from ${properties} join ${registers} using (region_code, lot)
+        where ${properties.id} = ${propertyId} and not masked and ${registers.village} is not distinct from ${properties.village}
+      ) as "hasRegisters"`);
   return rows[0]!;
 }

@@ -2,12 +2,13 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 import { ChartGhost } from '@/components/charts';
 import { chooseSize } from '@/components/property/sizes';
-import { Ghost, GhostBlock, Page, Pending, RoundButton, StateMessage, Text } from '@/components/ui';
+import { Ghost, GhostBlock, Page, Pending, RoundButton, StateMessage } from '@/components/ui';
 import { useDetailText } from '@/i18n/detail';
 import { refusalOf } from '@/lib/api/client';
 import { useProperty } from '@/lib/api/properties';
 import { useTrend } from '@/lib/api/trends';
 import { ActionBar } from './ActionBar';
+import { PropertyTitle } from './PropertyFacts';
 import { PropertyTabs } from './PropertyTabs';
 import { usePropertyView } from './usePropertyView';
 
@@ -56,11 +57,7 @@ export function PropertyScreen() {
   return (
     <Page
       scroll={false}
-      title={
-        <Text role="heading" variant={property.name.length > 10 ? 'section' : 'price'}>
-          {property.name}
-        </Text>
-      }
+      title={<PropertyTitle property={property} />}
       actions={lat !== null && <RoundButton icon="map-outline" label={t('onMap')} onPress={showOnMap} />}
       footer={<ActionBar propertyId={property.id} figures={figures} />}
     >

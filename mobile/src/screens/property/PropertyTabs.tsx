@@ -20,13 +20,13 @@ const ROOM_TO_PIN_TABS = 640;
 const TABS_OF_A_SIZE: DetailTab[] = ['prices', 'forecast', 'listings'];
 
 /** A tab that could never hold anything for this property is left out. */
-function tabsOf({ type, masked, sizes }: PropertyDetail): DetailTab[] {
+function tabsOf({ type, masked, sizes, hasRegisters }: PropertyDetail): DetailTab[] {
   const offered: Record<DetailTab, boolean> = {
     prices: true,
     forecast: sizes.length > 0 && !masked && !isPricedByArea(type),
     listings: sizes.length > 0 && !masked,
     school: isHome(type),
-    registers: !masked,
+    registers: hasRegisters || (!masked && !isHome(type)),
   };
   return DETAIL_TABS.filter((tab) => offered[tab]);
 }
@@ -47,6 +47,7 @@ export function PropertyTabs({ property, figures, updatedAt }: PropertyTabsProps
   const tab = tabs.find((offered) => offered === view.tab) ?? 'prices';
   const propertyId = property.id;
   const size = figures?.size ?? 0;
+  const hasSizeRow = size > 0 && TABS_OF_A_SIZE.includes(tab);
   const hasLeases = isHome(property.type);
   const kind = (hasLeases && view.kind) || (DEAL_KINDS.find((each) => figures?.latest[each]) ?? 'sale');
 
@@ -75,7 +76,7 @@ export function PropertyTabs({ property, figures, updatedAt }: PropertyTabsProps
               onChange={openTab}
             />
           )}
-          {size > 0 && TABS_OF_A_SIZE.includes(tab) && (
+          {hasSizeRow && (
             <ViewControls
               property={property}
               size={size}
@@ -84,7 +85,12 @@ export function PropertyTabs({ property, figures, updatedAt }: PropertyTabsProps
           )}
         </View>
       </View>
-      <View role="tabpanel" aria-label={t(tab)} className="gap-6 px-5 pb-6 pt-3">
+      <View
+        role="tabpanel"
+        aria-label={t(tab)}
+        className="gap-6 px-5 pb-6"
+        style={!hasSizeRow && { paddingTop: 12 }}
+      >
         {tab === 'prices' && <PricesTab property={property} figures={figures} kind={kind} />}
         {tab === 'forecast' && <ForecastTab propertyId={propertyId} size={size} />}
         {tab === 'listings' && <ListingsTab propertyId={propertyId} size={size} />}

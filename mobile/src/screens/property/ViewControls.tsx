@@ -23,7 +23,7 @@ export function ViewControls({ property, size, kind }: ViewControlsProps) {
   const common = useCommonText();
   const flexBasis = NARROWEST_TOGGLE[useFormat().language] * useFontScale();
   return (
-    <View className="flex-row flex-wrap items-center gap-2 pb-2 pt-3">
+    <View className="flex-row flex-wrap items-center gap-2 py-2.5">
       <View className="max-w-full grow">
         <SizePicker
           label={t('size')}
