@@ -59,7 +59,7 @@ const pin = z.object({
   name: z.string(),
   ...position,
   /** The latest live deal that passes the filters. Null for a property that has none. */
-  deal: z.object({ ...figure, size: z.number().int(), dealDate: isoDate }).nullable(),
+  deal: z.object({ ...figure, size: z.number().int(), dealDate: isoDate, offMarket: z.boolean() }).nullable(),
 });
 export type MapPin = z.infer<typeof pin>;
 
@@ -80,12 +80,14 @@ const mapPrices = z.object({
   level: z.enum(MAP_LEVELS),
   metric: pinMetric,
   bubbles: z.array(bubble),
-  /** The largest first. */
+  /** Sales before leases, and then the largest first. */
   pins: z.array(pin),
   /** Smaller properties in the viewport that did not fit in `pins`. */
   omitted: z.number().int(),
   /** Dongs with properties that have no coordinates, and so no pin. */
   unplaced: z.array(z.object({ ...namedRegion, count: z.number().int() })),
+  /** Beside pins, for finding one's way: each imported station once, whatever its lines. */
+  stations: z.array(z.object({ name: z.string(), ...position })),
   /** False when no property has been imported at all. */
   connected: z.boolean(),
 });

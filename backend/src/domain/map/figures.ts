@@ -3,8 +3,8 @@ import type { Headline } from '@apt/contract/api/properties';
 import { isOldDeal } from '@apt/contract/dealAge';
 import { pricePerM2 } from '@apt/contract/sizes';
 import { DEAL_KINDS, PROPERTY_TYPES } from '@apt/contract/vocabulary';
-import { sum } from 'd3-array';
-import type { CatalogueEntry, Match } from '../properties/entry';
+import { sort, sum } from 'd3-array';
+import { kindRank, type CatalogueEntry, type Match } from '../properties/entry';
 
 const METRIC_VALUES: Record<PinMetric, (headline: Headline) => number | null> = {
   price: ({ price }) => price,
@@ -26,17 +26,24 @@ const figureOf = ({ type }: CatalogueEntry, headline: Headline, metric: PinMetri
 
 const toMetre = (degrees: number): number => Math.round(degrees * 1e5) / 1e5;
 
-export const toPin = ({ property, headline }: Match, metric: PinMetric): MapPin => ({
+const toPin = ({ property, headline }: Match, metric: PinMetric): MapPin => ({
   id: String(property.id),
   name: property.name,
   lat: toMetre(property.lat!),
   lng: toMetre(property.lng!),
   deal: headline && {
-    ...figureOf(property, headline, metric),
     size: headline.size,
     dealDate: headline.dealDate,
+    offMarket: headline.offMarket,
+    ...figureOf(property, headline, metric),
   },
 });
+
+/** Sales come first, so that a limit cuts what has only leases or no deal. */
+export const toPins = (matches: Match[], metric: PinMetric, limit: number): MapPin[] =>
+  sort(matches, kindRank)
+    .slice(0, limit)
+    .map((match) => toPin(match, metric));
 
 type Priced = Match & { headline: Headline };
 

@@ -64,10 +64,13 @@ export class LayerIndex {
         outline && corners < MAX_CORNERS && this.spans[position]! >= SMALLEST_OUTLINE * degreesPerPoint;
       const coordinates = drawable ? simplified(outline, OUTLINE_TOLERANCE * degreesPerPoint) : [];
       const cell = `${cellOf(item.lng)} ${cellOf(item.lat)}`;
-      if (coordinates.length > 0) items.push({ ...item, outline: { type: 'MultiPolygon', coordinates } });
-      else if (!takenCells.has(cell)) items.push(item);
-      corners += coordinates.flat(2).length;
-      takenCells.add(cell);
+      if (coordinates.length > 0) {
+        items.push({ ...item, outline: { type: 'MultiPolygon', coordinates } });
+        corners += coordinates.flat(2).length;
+      } else if (!takenCells.has(cell)) {
+        items.push(item);
+        takenCells.add(cell);
+      }
     }
     return { items, total: found.length };
   }

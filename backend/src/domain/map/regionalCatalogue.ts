@@ -1,16 +1,25 @@
-import type { MapBounds } from '@apt/contract/api/map';
+import type { MapBounds, MapBubble, PinMetric } from '@apt/contract/api/map';
+import { propertyFilters, type PropertyFilters } from '@apt/contract/api/properties';
 import type { RegionLevel } from '@apt/contract/vocabulary';
-import { groups, least, mean } from 'd3-array';
+import { groups, least, mean, sort, sum } from 'd3-array';
+import { LRUCache } from 'lru-cache';
 import { isPlaced, type Catalogue } from '../properties/catalogue';
 import type { CatalogueEntry, Match } from '../properties/entry';
 import type { RegionDirectory } from '../regions/directory';
 import { parentCodeOf, provinceCodeOf } from '../regions/region';
 import { metresBetween, type Position } from '../surroundings';
+import { typicalFigure } from './figures';
 
-export interface RegionGroup {
+interface RegionGroup {
   region: Position & { code: string; name: string; nameEn: string | null };
   entries: CatalogueEntry[];
 }
+
+export type RegionPrices = Omit<MapBubble, 'yearChangePct'>;
+type PriceChoices = PropertyFilters & { metric: PinMetric };
+type Weighed = { prices: RegionPrices; weight: number };
+
+const CHOICE_NAMES = [...Object.keys(propertyFilters.shape), 'metric'];
 
 const holds = ({ west, south, east, north }: MapBounds, { lat, lng }: Position): boolean =>
   lng >= west && lng <= east && lat >= south && lat <= north;
@@ -19,6 +28,11 @@ const holds = ({ west, south, east, north }: MapBounds, { lat, lng }: Position):
 export class RegionalCatalogue {
   private readonly byLevel: Record<RegionLevel, RegionGroup[]>;
   private readonly unplaced: RegionGroup[];
+  /** By choices, then by region: no viewport changes a region's prices. */
+  private readonly known = new LRUCache<string, Map<RegionGroup, Weighed>>({
+    max: 50,
+    memoMethod: () => new Map(),
+  });
 
   constructor(
     readonly catalogue: Catalogue,
@@ -34,13 +48,22 @@ export class RegionalCatalogue {
       .filter(({ entries }) => entries.length > 0);
   }
 
-  regionsIn(bounds: MapBounds, level: RegionLevel): RegionGroup[] {
-    return this.byLevel[level].filter(({ region }) => holds(bounds, region));
+  /** Of the regions in view that have a match, the largest first. */
+  pricesIn(query: MapBounds & PriceChoices, level: RegionLevel, today: string): RegionPrices[] {
+    const known = this.known.memo(today + JSON.stringify(query, CHOICE_NAMES));
+    const inView = this.byLevel[level].filter(({ region }) => holds(query, region));
+    for (const group of inView) if (!known.has(group)) known.set(group, this.weigh(group, query, today));
+    return sort(
+      inView.map((group) => known.get(group)!),
+      ({ weight }) => -weight,
+    )
+      .map(({ prices }) => prices)
+      .filter(({ count }) => count > 0);
   }
 
-  /** Properties with no coordinates, in each dong that has its centre or one of its pins within the bounds. */
-  unplacedAround(bounds: MapBounds): RegionGroup[] {
-    const pinned = new Set(this.catalogue.within(bounds).map(({ regionCode }) => regionCode));
+  /** Properties with no coordinates, in each dong that has its centre within the bounds or one of these pins. */
+  unplacedAround(bounds: MapBounds, pins: CatalogueEntry[]): RegionGroup[] {
+    const pinned = new Set(pins.map(({ regionCode }) => regionCode));
     return this.unplaced.filter(({ region }) => pinned.has(region.code) || holds(bounds, region));
   }
 
@@ -48,8 +71,18 @@ export class RegionalCatalogue {
     return this.unplaced.find(({ region }) => region.code === dongCode)?.entries ?? [];
   }
 
+  private weigh({ region, entries }: RegionGroup, choices: PriceChoices, today: string): Weighed {
+    const matches = this.catalogue.select(entries, choices, today).matches();
+    const { lat, lng } = this.focusOf(matches) ?? region;
+    const typical = typicalFigure(matches, choices.metric);
+    return {
+      prices: { focus: { lat, lng }, count: matches.length, typical, ...region },
+      weight: sum(matches, ({ property }) => property.prominence),
+    };
+  }
+
   /** The property nearest the middle of these, since a region's own centre may be a mountain. */
-  focusOf(matches: Match[]): Position | undefined {
+  private focusOf(matches: Match[]): Position | undefined {
     const positions = matches
       .map(({ property }) => (isPlaced(property) ? property : this.directory.byCode(property.regionCode)))
       .filter((position) => position?.lat) as Position[];

@@ -1,8 +1,10 @@
+import type { PropertyFilters } from '@apt/contract/api/properties';
 import { group } from 'd3-array';
 import Flatbush from 'flatbush';
 import { provinceCodeOf } from '../regions/region';
 import { SearchIndex } from '../search/searchIndex';
-import type { CatalogueEntry } from './entry';
+import { isZone, type CatalogueEntry } from './entry';
+import { MatchTable, type Selection } from './matchTable';
 
 export interface Bounds {
   west: number;
@@ -17,9 +19,9 @@ export const isPlaced = (entry: CatalogueEntry): entry is PlacedEntry =>
   entry.lat !== null && entry.lng !== null;
 
 const byProminence = (a: CatalogueEntry, b: CatalogueEntry): number =>
-  b.prominence - a.prominence || a.id - b.id;
+  Math.sign(b.sizes.length) - Math.sign(a.sizes.length) || b.prominence - a.prominence || a.id - b.id;
 
-/** Every property with its figures. Each list that it gives has the most prominent first. */
+/** Every property with its figures. Each list that it gives has those with deals first, and then the largest. */
 export class Catalogue {
   readonly entries: CatalogueEntry[];
   private readonly byId: Map<number, CatalogueEntry>;
@@ -27,6 +29,7 @@ export class Catalogue {
   private readonly positions?: Flatbush;
   private readonly byRegion: Map<string, CatalogueEntry[]>;
   private names?: SearchIndex<CatalogueEntry>;
+  private table?: MatchTable;
 
   constructor(entries: CatalogueEntry[]) {
     this.entries = entries.toSorted(byProminence);
@@ -47,9 +50,14 @@ export class Catalogue {
     return this.byId.get(id);
   }
 
-  /** By name or address, as people type them. Exact names come before the rest. */
+  /** By name or address, as people type them. Exact names come first, and a zone after the complex that it is named for. */
   named(query: string): CatalogueEntry[] {
-    return (this.names ??= new SearchIndex(this.entries)).find(query);
+    const found = (this.names ??= new SearchIndex(this.entries)).find(query);
+    return found.filter((entry) => !isZone(entry)).concat(found.filter(isZone));
+  }
+
+  select(entries: readonly CatalogueEntry[], filters: PropertyFilters, today: string): Selection {
+    return (this.table ??= new MatchTable(this.entries)).select(entries, filters, today);
   }
 
   inRegion(...codes: string[]): readonly CatalogueEntry[] {

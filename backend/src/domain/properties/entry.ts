@@ -1,6 +1,6 @@
 import type { Headline, LatestDeal, PropertySummary } from '@apt/contract/api/properties';
 import { changePct } from '@apt/contract/ratios';
-import type { DealKind, PropertyType } from '@apt/contract/vocabulary';
+import { DEAL_KINDS, type DealKind, type PropertyType } from '@apt/contract/vocabulary';
 import { descending } from 'd3-array';
 import { spellingsOf, type RegionDirectory } from '../regions/directory';
 import { provinceCodeOf } from '../regions/region';
@@ -67,6 +67,13 @@ export interface Match {
   headline: Headline | null;
 }
 
+/** Sales first, and what has no deal last. */
+export const kindRank = ({ headline }: Match): number =>
+  headline ? DEAL_KINDS.indexOf(headline.kind) : DEAL_KINDS.length;
+
+export const isZone = ({ type }: PropertyFacts): boolean =>
+  type === 'reconstruction' || type === 'redevelopment';
+
 const DEALS_PER_HOUSEHOLD = 3;
 
 export function latestDeal(facts: SizeFacts, kind: DealKind): LatestDeal | null {
@@ -126,7 +133,6 @@ export function toEntry(
 ): CatalogueEntry {
   const deals = sizes.reduce((sum, size) => sum + size.saleCount + size.leaseCount + size.monthlyCount, 0);
   return {
-    ...property,
     sizes,
     headlines: {
       sale: headlinesOf(sizes, 'sale'),
@@ -135,11 +141,13 @@ export function toEntry(
     },
     prominence: property.masked ? 0 : (property.households ?? Math.ceil(deals / DEALS_PER_HOUSEHOLD)),
     searchText: searchTextOf(property, regions),
+    // Last, or else V8 gives each entry a shape of its own, and every read of one is slow.
+    ...property,
   };
 }
 
 /** With no filter: the latest sale, or else the latest lease. */
-export const usualHeadline = ({ headlines }: CatalogueEntry): Headline | null =>
+const usualHeadline = ({ headlines }: CatalogueEntry): Headline | null =>
   headlines.sale[0] ?? headlines.lease[0] ?? headlines.monthly[0] ?? null;
 
 export const toSummary = (

@@ -1,45 +1,56 @@
 import type { Headline, PropertySort } from '@apt/contract/api/properties';
+import { toDayNumber } from '@apt/contract/dates';
 import { pricePerM2 } from '@apt/contract/sizes';
-import { DEAL_KINDS } from '@apt/contract/vocabulary';
-import { quickselect, range } from 'd3-array';
-import type { Match } from './entry';
+import { range } from 'd3-array';
+import { kindRank, type Match } from './entry';
 
-type SortKey = (match: Match, priced: Headline | null) => number | string | null | undefined;
+type Figure = (match: Match) => number | null | undefined;
+type Order = Exclude<PropertySort, 'relevance'>;
 
-const ORDERS: Record<Exclude<PropertySort, 'relevance'>, [SortKey, 'up' | 'down']> = {
-  recentDeal: [({ headline }) => headline?.dealDate, 'down'],
-  lowPrice: [(_, priced) => (priced?.whole ?? priced)?.price, 'up'],
-  highPrice: [(_, priced) => (priced?.whole ?? priced)?.price, 'down'],
-  lowPricePerArea: [(_, priced) => priced && pricePerM2(priced.price, priced.size), 'up'],
-  yearRise: [({ headline }) => headline?.yearChangePct, 'down'],
-  peakFall: [({ headline }) => headline?.fromPeakPct, 'up'],
-  leaseRatio: [({ headline }) => headline?.leaseRatio, 'down'],
-  households: [({ property }) => property.households, 'down'],
-  newest: [({ property }) => property.yearBuilt, 'down'],
+const ABOVE_ANY_PRICE = 1e11;
+
+/** A lease that stands in for a missing sale would pass for the cheapest of them, so each kind is sorted apart. */
+const byKind =
+  (price: (headline: Headline) => number): Figure =>
+  (match) =>
+    match.headline && kindRank(match) * ABOVE_ANY_PRICE + price(match.headline);
+
+const highestFirst =
+  (figure: Figure): Figure =>
+  (match) =>
+    -(figure(match) ?? -Infinity);
+
+const ORDERS: Record<Order, Figure> = {
+  recentDeal: highestFirst(({ headline }) => headline && toDayNumber(headline.dealDate)),
+  lowPrice: byKind((deal) => (deal.whole ?? deal).price),
+  highPrice: byKind((deal) => -(deal.whole ?? deal).price),
+  lowPricePerArea: byKind(({ price, size }) => pricePerM2(price, size)),
+  yearRise: highestFirst(({ headline }) => headline?.yearChangePct),
+  peakFall: ({ headline }) => headline?.fromPeakPct,
+  leaseRatio: highestFirst(({ headline }) => headline?.leaseRatio),
+  households: highestFirst(({ property }) => property.households),
+  newest: highestFirst(({ property }) => property.yearBuilt),
 };
 
-/** The first `count` matches in this order. Unknown values come last; ties and `relevance` keep the given order. */
-export function sortMatches(matches: Match[], sort: PropertySort, count = matches.length): Match[] {
-  if (sort === 'relevance') return matches.slice(0, count);
-  const [keyOf, direction] = ORDERS[sort];
-  // A lease that stands in for a missing sale would pass for the cheapest of them.
-  const kind = DEAL_KINDS.find((each) => matches.some(({ headline }) => headline?.kind === each));
-  const keys = matches.map(
-    (match) => keyOf(match, match.headline?.kind === kind ? match.headline : null) ?? null,
-  );
-  const sign = direction === 'up' ? 1 : -1;
-  function compare(a: number, b: number): number {
-    const [first, second] = [keys[a] ?? null, keys[b] ?? null];
-    if (first === second) return a - b;
-    if (first === null || second === null) return first === null ? 1 : -1;
-    return first < second ? -sign : sign;
-  }
+/** The lowest comes first, and an unknown value last. */
+export const sortKey = (match: Match, order: Order): number => ORDERS[order](match) ?? Infinity;
 
-  const positions = range(matches.length);
-  if (count < positions.length)
-    quickselect(positions, count, 0, positions.length - 1, (a, b) => compare(a as number, b as number));
-  return positions
-    .slice(0, count)
-    .sort(compare)
-    .map((position) => matches[position]!);
+/** The `count` rows with the lowest keys, in order. Most rows are dismissed by one comparison. */
+export function firstByKey(rows: number[], keys: ArrayLike<number>, count: number): number[] {
+  const best = (some: number[]) => some.sort((a, b) => keys[a]! - keys[b]! || a - b).slice(0, count);
+  let kept: number[] = [];
+  let bar = Infinity;
+  for (const row of rows) {
+    if (keys[row]! > bar || kept.push(row) < 2 * count) continue;
+    kept = best(kept);
+    bar = keys[kept.at(-1)!]!;
+  }
+  return best(kept);
+}
+
+/** Ties and `relevance` keep the given order. */
+export function sortMatches(matches: Match[], sort: PropertySort): Match[] {
+  if (sort === 'relevance') return matches;
+  const keys = matches.map((match) => sortKey(match, sort));
+  return firstByKey(range(matches.length), keys, matches.length).map((at) => matches[at]!);
 }

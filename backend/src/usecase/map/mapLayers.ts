@@ -1,4 +1,5 @@
-import type { LayerItem, LayerView, MapLayer, MapViewport } from '@apt/contract/api/map';
+import type { LayerItem, LayerView, MapLayer, MapPrices, MapViewport } from '@apt/contract/api/map';
+import { groups } from 'd3-array';
 import { clusterAcademies } from '../../domain/map/academyClusters';
 import { LayerIndex } from '../../domain/map/layerIndex';
 import { readPlaces, readSchoolDistricts, readSchools, readZones } from '../../repository/map/layerRows';
@@ -31,6 +32,17 @@ const loadLayer = cachedUntilChanged(
   ['regions', 'places', 'schools', 'development'],
   async (services, layer: MapLayer) => new LayerIndex(await READERS[layer](services)),
 );
+
+const loadStations = cachedUntilChanged(['places'], async (services) => {
+  const { items } = await loadLayer(services, 'facilities');
+  return new LayerIndex(items.filter(({ category, name }) => category === 'subway' && name));
+});
+
+export async function stationsIn(services: Services, viewport: MapViewport): Promise<MapPrices['stations']> {
+  const { items } = (await loadStations(services)).view(viewport);
+  const byName = groups(items, ({ name }) => name!.replace(/\(.*/, ''));
+  return byName.map(([name, [first]]) => ({ name, lat: first!.lat, lng: first!.lng }));
+}
 
 export async function viewLayer(
   services: Services,

@@ -1,10 +1,7 @@
 import type { listPropertiesInView } from '@apt/contract/api/map';
 import { koreanDate } from '@apt/contract/dates';
 import type { ParsedRequestOf, ResponseOf } from '@apt/contract/endpoint';
-import { toPage } from '@apt/contract/paging';
-import { toSummary } from '../../domain/properties/entry';
-import { filterProperties } from '../../domain/properties/filter';
-import { sortMatches } from '../../domain/properties/sort';
+import { pageOfMatches } from '../properties/findProperties';
 import type { Services } from '../services';
 import { loadRegionalCatalogue } from './regionalCatalogue';
 
@@ -13,15 +10,9 @@ export async function propertiesInView(
   query: ParsedRequestOf<typeof listPropertiesInView>['query'],
 ): Promise<ResponseOf<typeof listPropertiesInView>> {
   const regional = await loadRegionalCatalogue(services);
+  const placed = regional.catalogue.within(query);
   const entries = query.unplacedIn
     ? regional.unplacedIn(query.unplacedIn)
-    : [
-        ...regional.catalogue.within(query),
-        ...regional.unplacedAround(query).flatMap((dong) => dong.entries),
-      ];
-  const { matches, unjudged } = filterProperties(entries, query, koreanDate(services.now()));
-  const items = sortMatches(matches, query.sort, query.cursor + query.limit)
-    .slice(query.cursor)
-    .map(({ property, headline }) => toSummary(property, headline));
-  return { ...toPage(items, matches.length, query), unjudged };
+    : [...placed, ...regional.unplacedAround(query, placed).flatMap((dong) => dong.entries)];
+  return pageOfMatches(regional.catalogue.select(entries, query, koreanDate(services.now())), query);
 }

@@ -1,18 +1,21 @@
-import type { searchProperties } from '@apt/contract/api/properties';
+import type { PropertySort, searchProperties } from '@apt/contract/api/properties';
 import { koreanDate } from '@apt/contract/dates';
 import type { ParsedRequestOf, ResponseOf } from '@apt/contract/endpoint';
-import { toPage } from '@apt/contract/paging';
+import { toPage, type OffsetPaging } from '@apt/contract/paging';
+import type { Catalogue } from '../../domain/properties/catalogue';
 import { toSummary, type CatalogueEntry } from '../../domain/properties/entry';
-import { filterProperties } from '../../domain/properties/filter';
-import { sortMatches } from '../../domain/properties/sort';
+import type { Selection } from '../../domain/properties/matchTable';
 import { loadRegionDirectory } from '../regions/regionDirectory';
 import type { Services } from '../services';
 import { loadCatalogue } from './catalogue';
 
 type Search = ParsedRequestOf<typeof searchProperties>['query'];
 
-async function propertiesInScope(services: Services, search: Search): Promise<readonly CatalogueEntry[]> {
-  const catalogue = await loadCatalogue(services);
+async function propertiesInScope(
+  services: Services,
+  catalogue: Catalogue,
+  search: Search,
+): Promise<readonly CatalogueEntry[]> {
   const { q, regionCode, west, south, east, north } = search;
   const scopes: (readonly CatalogueEntry[])[] = [];
   if (q) scopes.push(catalogue.named(q));
@@ -31,14 +34,21 @@ async function propertiesInScope(services: Services, search: Search): Promise<re
     .reduce((kept, scope) => kept.filter((entry) => scope.has(entry)), first);
 }
 
+export function pageOfMatches(
+  { total, unjudged, matches }: Selection,
+  query: OffsetPaging & { sort: PropertySort },
+): ResponseOf<typeof searchProperties> {
+  const items = matches(query.sort, query.cursor + query.limit)
+    .slice(query.cursor)
+    .map(({ property, headline }) => toSummary(property, headline));
+  return { unjudged, ...toPage(items, total, query) };
+}
+
 export async function findProperties(
   services: Services,
   search: Search,
 ): Promise<ResponseOf<typeof searchProperties>> {
-  const properties = await propertiesInScope(services, search);
-  const { matches, unjudged } = filterProperties(properties, search, koreanDate(services.now()));
-  const items = sortMatches(matches, search.sort, search.cursor + search.limit)
-    .slice(search.cursor)
-    .map(({ property, headline }) => toSummary(property, headline));
-  return { ...toPage(items, matches.length, search), unjudged };
+  const catalogue = await loadCatalogue(services);
+  const properties = await propertiesInScope(services, catalogue, search);
+  return pageOfMatches(catalogue.select(properties, search, koreanDate(services.now())), search);
 }
