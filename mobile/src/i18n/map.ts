@@ -52,7 +52,7 @@ export const useMapText = defineText('map', {
   },
   en: {
     map: 'Price map',
-    search: 'Search by name or address',
+    search: 'Search name or address',
     display: 'Layers and pins',
     metric: 'Pins show',
     howToRead: 'A pale pin with a dashed edge is a deal over a year old. Tap a dot to see its pin.',

@@ -1,10 +1,8 @@
 import { groups } from 'd3-array';
 import { memo } from 'react';
-import type { DerivedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { useColors } from '@/theme/useColors';
-import { MARKER_MARGIN, type Camera } from './camera';
-import { Plane } from './Plane';
+import { MARKER_MARGIN, offsetFrom, type Camera } from './camera';
 import type { Scene } from './scene';
 
 const DOT_RADIUS = 3.75;
@@ -23,14 +21,14 @@ const outlinesPath = (outlines: Scene['outlines']): string =>
 
 interface GroundLayerProps {
   scene: Scene;
-  live: DerivedValue<Camera>;
+  anchor: Camera;
   selectedKey?: string;
 }
 
 /** Outlines and dots, as one path for each colour. */
 export const GroundLayer = memo(function GroundLayer({
   scene: { frame, dots, outlines },
-  live,
+  anchor,
   selectedKey,
 }: GroundLayerProps) {
   const { surface } = useColors();
@@ -39,48 +37,48 @@ export const GroundLayer = memo(function GroundLayer({
     Math.ceil(frame.width / 2) + MARKER_MARGIN,
     Math.ceil(frame.height / 2) + MARKER_MARGIN,
   ];
+  const middle = offsetFrom(anchor, frame);
   const selected = outlines.find(({ marker }) => marker.key === selectedKey);
 
   return (
-    <Plane key={`${frame.x} ${frame.y} ${frame.zoom}`} anchor={frame} live={live}>
-      <Svg
-        aria-hidden
-        width={2 * right}
-        height={2 * bottom}
-        viewBox={`${-right} ${-bottom} ${2 * right} ${2 * bottom}`}
-        style={{ position: 'absolute', left: -right, top: -bottom }}
-      >
-        {groups(outlines, ({ marker }) => marker.color).map(([color, alike]) => (
-          <Path
-            key={color}
-            d={outlinesPath(alike)}
-            fill={color}
-            fillOpacity={0.14}
-            fillRule="evenodd"
-            stroke={color}
-            strokeLinejoin="round"
-          />
-        ))}
-        {selected && (
-          <Path
-            d={outlinesPath([selected])}
-            fill="none"
-            stroke={selected.marker.color}
-            strokeWidth={3}
-            strokeLinejoin="round"
-          />
-        )}
-        {groups(dots, ({ marker }) => marker.color).map(([color, alike]) => (
-          <Path
-            key={color}
-            testID="map-dots"
-            d={dotsPath(alike)}
-            fill={color}
-            stroke={surface}
-            strokeWidth={1.25}
-          />
-        ))}
-      </Svg>
-    </Plane>
+    <Svg
+      aria-hidden
+      pointerEvents="none"
+      width={2 * right}
+      height={2 * bottom}
+      viewBox={`${-right} ${-bottom} ${2 * right} ${2 * bottom}`}
+      style={{ position: 'absolute', left: Math.round(middle.x) - right, top: Math.round(middle.y) - bottom }}
+    >
+      {groups(outlines, ({ marker }) => marker.color).map(([color, alike]) => (
+        <Path
+          key={color}
+          d={outlinesPath(alike)}
+          fill={color}
+          fillOpacity={0.14}
+          fillRule="evenodd"
+          stroke={color}
+          strokeLinejoin="round"
+        />
+      ))}
+      {selected && (
+        <Path
+          d={outlinesPath([selected])}
+          fill="none"
+          stroke={selected.marker.color}
+          strokeWidth={3}
+          strokeLinejoin="round"
+        />
+      )}
+      {groups(dots, ({ marker }) => marker.color).map(([color, alike]) => (
+        <Path
+          key={color}
+          testID="map-dots"
+          d={dotsPath(alike)}
+          fill={color}
+          stroke={surface}
+          strokeWidth={1.25}
+        />
+      ))}
+    </Svg>
   );
 });

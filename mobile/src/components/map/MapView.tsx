@@ -8,7 +8,6 @@ import { useMapText } from '@/i18n/map';
 import { useMapColors } from '@/theme/mapColors';
 import { useFontScale } from '@/theme/useFontScale';
 import { cameraAt, offsetFrom, regionOf, worldSize, zoomedAbout, type Size } from './camera';
-import { GroundLayer } from './GroundLayer';
 import { MarkerLayer } from './MarkerLayer';
 import { layOutScene } from './scene';
 import { TileLayer } from './tiles/TileLayer';
@@ -34,8 +33,10 @@ export function MapView({
   initialPosition,
   markers,
   selectedKey,
+  stations,
   userPosition,
   covered,
+  creditBottom,
   onSelect,
   onRegionChange,
 }: MapViewProps) {
@@ -47,13 +48,13 @@ export function MapView({
   const frame = useMemo(() => ({ x, y, zoom, ...size }), [x, y, zoom, size]);
   useEffect(() => onRegionChange(regionOf(frame)), [frame, onRegionChange]);
 
-  const { labels, credit } = useTileLabels(frame);
+  const { labels, credit } = useTileLabels(frame, stations);
   const textScale = Math.min(Math.max(useFontScale(), 1), MAX_TEXT_SCALE);
   // Deferred, so that React lays out and draws new markers in slices between frames.
   const content = useDeferredValue(
     useMemo(
-      () => ({ frame, markers, labels, selectedKey, textScale }),
-      [frame, markers, labels, selectedKey, textScale],
+      () => ({ frame, markers, labels, selectedKey, textScale, covered }),
+      [frame, markers, labels, selectedKey, textScale, covered],
     ),
   );
   const scene = useMemo(() => layOutScene(content.frame, content), [content]);
@@ -110,12 +111,11 @@ export function MapView({
               top: Math.round(size.height / 2),
             }}
           >
-            <TileLayer resting={frame} live={rig.live} />
-            <GroundLayer scene={scene} live={rig.live} selectedKey={content.selectedKey} />
+            <TileLayer frame={frame} live={rig.live} />
             <MarkerLayer
-              rig={rig}
+              key={scene.frame.zoom}
+              live={rig.live}
               scene={scene}
-              covered={covered}
               selectedKey={content.selectedKey}
               heldKey={heldKey}
               textScale={content.textScale}
@@ -125,11 +125,7 @@ export function MapView({
           </View>
         </View>
       </GestureDetector>
-      <View
-        pointerEvents="none"
-        className="absolute inset-x-0 items-center"
-        style={{ bottom: covered.bottom + 2 }}
-      >
+      <View pointerEvents="none" className="absolute inset-x-0 items-center" style={{ bottom: creditBottom }}>
         <Text
           color="secondary"
           className="rounded-full bg-surface/90 px-1.5"

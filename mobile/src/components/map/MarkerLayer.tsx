@@ -1,18 +1,14 @@
-import { project } from '@apt/contract/mercator';
-import { memo } from 'react';
-import { Platform, type ViewProps } from 'react-native';
-import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import { memo, useState } from 'react';
+import { Platform, View, type ViewProps } from 'react-native';
+import type { DerivedValue } from 'react-native-reanimated';
 import { shallow } from 'zustand/shallow';
-import { offsetFrom } from './camera';
-import { boxOf } from './markerBoxes';
+import { offsetFrom, type Camera } from './camera';
+import { GroundLayer } from './GroundLayer';
+import type { Box } from './markerBoxes';
 import { MarkerShape } from './MarkerShape';
-import { moving, pivot } from './Plane';
-import type { PlacedSign, Scene } from './scene';
-import type { MapViewProps, MarkerLook } from './types';
-import type { CameraRig } from './useCamera';
-
-/** Markers are positioned from the middle of Korea, which keeps their offsets exact in single precision. */
-const ORIGIN = project({ lat: 36.5, lng: 127.5 });
+import { Plane } from './Plane';
+import type { Scene } from './scene';
+import type { MarkerLook } from './types';
 
 /** For screen readers and keyboards. Touches go through the map's gestures. */
 function buttonProps(label: string, activate: () => void): ViewProps {
@@ -23,92 +19,77 @@ function buttonProps(label: string, activate: () => void): ViewProps {
   return { ...button, onClick: ({ detail }: MouseEvent) => detail === 0 && activate() } as ViewProps;
 }
 
-interface MarkerProps {
+interface MarkerProps extends Box {
   id: string;
-  x: number;
-  y: number;
   look: MarkerLook;
   /** Left out for what cannot be reached. */
   label?: string;
   selected: boolean;
   held: boolean;
   scale: number;
-  liveZoom: DerivedValue<number>;
   onActivate(key: string): void;
 }
 
-function MovingMarker({ id, x, y, look, label, selected, held, scale, liveZoom, onActivate }: MarkerProps) {
-  const following = useAnimatedStyle(() => {
-    const offset = offsetFrom({ x: ORIGIN.x, y: ORIGIN.y, zoom: liveZoom.value }, { x, y });
-    return { transform: [{ translateX: Math.round(offset.x) }, { translateY: Math.round(offset.y) }] };
-  });
-  const { left, top, width, height } = boxOf(look);
-  const frame = { left: left * scale, top: top * scale, width: width * scale, height: height * scale };
+function PlacedMarker({ id, look, label, selected, held, scale, onActivate, ...box }: MarkerProps) {
   return (
-    <Animated.View
+    <View
       testID={`map-${look.shape}`}
-      style={[moving, frame, held && { opacity: 0.7 }, following]}
+      style={{ position: 'absolute', ...box, opacity: held ? 0.7 : 1 }}
       {...(label ? buttonProps(label, () => onActivate(id)) : { 'aria-hidden': true })}
     >
       <MarkerShape look={look} selected={selected} scale={scale} />
-    </Animated.View>
+    </View>
   );
 }
 
 const Marker = memo(
-  MovingMarker,
+  PlacedMarker,
   ({ look, ...before }, { look: nextLook, ...after }) => shallow(before, after) && shallow(look, nextLook),
 );
 
-interface MarkerLayerProps extends Pick<MapViewProps, 'covered' | 'selectedKey'> {
-  rig: CameraRig;
+interface MarkerLayerProps {
   scene: Scene;
+  live: DerivedValue<Camera>;
+  selectedKey?: string;
   heldKey?: string;
   textScale: number;
   onActivate(key: string): void;
 }
 
-/** A drag moves one view. Only a zoom moves each marker, which keeps its size throughout. */
+/** A gesture moves this one view, however many markers it holds. Key it by the scene's zoom. */
 export const MarkerLayer = memo(function MarkerLayer({
-  rig: { live, liveZoom },
-  scene: { frame, placed },
-  covered,
+  scene,
+  live,
   selectedKey,
   heldKey,
   textScale,
   onActivate,
 }: MarkerLayerProps) {
-  const following = useAnimatedStyle(() => {
-    const { x, y } = offsetFrom(live.value, ORIGIN);
-    return { transform: [{ translateX: Math.round(x) }, { translateY: Math.round(y) }] };
-  });
-
-  function isInSight({ box }: PlacedSign): boolean {
-    const fromTop = frame.height / 2 + box.top + box.height / 2;
-    return (
-      Math.abs(box.left + box.width / 2) < frame.width / 2 &&
-      fromTop > covered.top &&
-      fromTop < frame.height - covered.bottom
-    );
-  }
+  const { frame, placed } = scene;
+  // It outlasts pans, so that a marker which stays is not drawn again.
+  const [anchor] = useState(frame);
+  const middle = offsetFrom(anchor, frame);
+  const isInSight = ({ left, top, width, height }: Box) =>
+    Math.abs(left + width / 2) < frame.width / 2 && Math.abs(top + height / 2) < frame.height / 2;
 
   return (
-    <Animated.View style={[moving, pivot, following]}>
-      {placed.map((sign) => (
+    <Plane fades anchor={anchor} live={live}>
+      <GroundLayer scene={scene} anchor={anchor} selectedKey={selectedKey} />
+      {placed.map(({ key, box, look, marker }) => (
         <Marker
-          key={sign.key}
-          id={sign.key}
-          x={sign.x}
-          y={sign.y}
-          look={sign.look}
-          label={isInSight(sign) ? sign.marker?.label : undefined}
-          selected={sign.key === selectedKey}
-          held={sign.key === heldKey}
+          key={key}
+          id={key}
+          {...box}
+          left={Math.round(middle.x + box.left)}
+          top={Math.round(middle.y + box.top)}
+          look={look}
+          label={isInSight(box) ? marker?.label : undefined}
+          selected={key === selectedKey}
+          held={key === heldKey}
           scale={textScale}
-          liveZoom={liveZoom}
           onActivate={onActivate}
         />
       ))}
-    </Animated.View>
+    </Plane>
   );
 });

@@ -1,7 +1,8 @@
 import { project, type Point } from '@apt/contract/mercator';
-import { MARKER_MARGIN, offsetFrom, worldSize, type Frame } from './camera';
+import { cross, range, sort } from 'd3-array';
+import { MARKER_MARGIN, offsetFrom, type Frame } from './camera';
 import { boxOf, type Box } from './markerBoxes';
-import type { MapMarker, MarkerLook } from './types';
+import type { MapMarker, MapViewProps, MarkerLook } from './types';
 
 /** Something to draw at a place of the Mercator square. The base map's names have no marker. */
 export interface Sign extends Point {
@@ -24,26 +25,16 @@ export interface Scene {
 }
 
 /** The clear space that each shape asks for, so that the map shows between them. */
-const GAPS: Record<MarkerLook['shape'], number> = { pin: 6, bubble: 1, badge: 3, note: 4, label: 4 };
+const GAPS: Record<MarkerLook['shape'], number> = { pin: 1, bubble: 0, badge: 2, note: 4, label: 2 };
 const BETWEEN_LABELS = 26;
 const BETWEEN_BADGES = 14;
 
-/** A region is wide, so its bubble may stand beside its centre: these are shares of the bubble's size. */
-const SIDESTEPS = [0, 0.3, 0.6].flatMap((step) =>
-  step === 0
-    ? [[0, 0]]
-    : [
-        [0, -step],
-        [0, step],
-        [-step, 0],
-        [step, 0],
-        [step, step],
-        [-step, step],
-        [step, -step],
-        [-step, -step],
-      ],
-) as [number, number][];
-const IN_PLACE = SIDESTEPS.slice(0, 1);
+const IN_PLACE: Point[] = [{ x: 0, y: 0 }];
+/** The sign of an area may stand beside its centre. In points, the nearest first. */
+const SIDESTEPS = sort(
+  cross(range(-39, 40, 13), range(-39, 40, 13), (x, y) => ({ x, y })),
+  ({ x, y }) => Math.hypot(x, y),
+);
 
 export const overlap = (a: Box, b: Box, gap = 0): boolean =>
   a.left < b.left + b.width + gap &&
@@ -51,8 +42,19 @@ export const overlap = (a: Box, b: Box, gap = 0): boolean =>
   a.top < b.top + b.height + gap &&
   b.top < a.top + a.height + gap;
 
-function gapBetween({ shape }: MarkerLook, earlier: MarkerLook): number {
-  if (shape === earlier.shape && shape === 'label') return BETWEEN_LABELS;
+const namesProvince = (look: MarkerLook): boolean => look.shape === 'label' && look.kind === 'province';
+
+/** A region or station is named once, though several tiles or a bubble may have its name. */
+function repeats(look: MarkerLook, earlier: MarkerLook): boolean {
+  if (look.shape !== 'label' || look.kind === 'road') return false;
+  return earlier.shape === 'bubble'
+    ? earlier.name.includes(look.text)
+    : earlier.shape === 'label' && earlier.text === look.text;
+}
+
+function gapBetween(look: MarkerLook, earlier: MarkerLook): number {
+  const { shape } = look;
+  if (shape === earlier.shape && shape === 'label') return namesProvince(look) ? 0 : BETWEEN_LABELS;
   return shape === earlier.shape && shape === 'badge' ? BETWEEN_BADGES : GAPS[shape];
 }
 
@@ -82,15 +84,21 @@ function uncovered(dot: Scene['dots'][number], { frame, placed }: Scene): Scene[
   };
 }
 
-interface SceneContent {
-  markers: MapMarker[];
+const controlBoxes = ({ height }: Frame, { top, bottom, width }: MapViewProps['covered']): Box[] => [
+  { left: -width / 2, top: -height / 2, width, height: top },
+  { left: -width / 2, top: height / 2 - bottom, width, height: bottom },
+];
+
+interface SceneContent extends Pick<MapViewProps, 'markers' | 'selectedKey' | 'covered'> {
   labels: Sign[];
-  selectedKey?: string;
   textScale: number;
 }
 
 /** Gives each sign, in order, the room that is left. A marker with none becomes a dot, and a label is dropped. */
-export function layOutScene(frame: Frame, { markers, labels, selectedKey, textScale }: SceneContent): Scene {
+export function layOutScene(
+  frame: Frame,
+  { markers, labels, selectedKey, textScale, covered }: SceneContent,
+): Scene {
   const scene: Scene = { frame, placed: [], dots: [], outlines: [] };
   const signs: Sign[] = [];
   for (const marker of markers) {
@@ -102,27 +110,26 @@ export function layOutScene(frame: Frame, { markers, labels, selectedKey, textSc
     });
     if (marker.outline) scene.outlines.push({ marker, rings: ringsOf(marker, frame) });
   }
-  const pointsPerUnit = worldSize(frame.zoom);
+  const controls = controlBoxes(frame, covered);
 
   function place(sign: Sign, at: Point): boolean {
-    const own = boxOf(sign.look);
+    const { look } = sign;
+    const isSelected = sign.key === selectedKey;
+    if ((sign.marker?.minor && !isSelected) || scene.placed.some((other) => repeats(look, other.look)))
+      return false;
+    const own = boxOf(look);
     const [width, height] = [own.width * textScale, own.height * textScale];
-    return (sign.look.shape === 'bubble' ? SIDESTEPS : IN_PLACE).some(([across, down]) => {
-      const [right, lower] = [across * width, down * height];
+    return (sign.marker?.isArea || namesProvince(look) ? SIDESTEPS : IN_PLACE).some((step) => {
       const box = {
-        left: at.x + own.left * textScale + right,
-        top: at.y + own.top * textScale + lower,
+        left: at.x + own.left * textScale + step.x,
+        top: at.y + own.top * textScale + step.y,
         width,
         height,
       };
-      if (scene.placed.some((other) => overlap(box, other.box, gapBetween(sign.look, other.look))))
-        return false;
-      return scene.placed.push({
-        ...sign,
-        x: sign.x + right / pointsPerUnit,
-        y: sign.y + lower / pointsPerUnit,
-        box,
-      });
+      const isTaken =
+        controls.some((control) => overlap(box, control)) ||
+        scene.placed.some((other) => overlap(box, other.box, gapBetween(look, other.look)));
+      return (isSelected || !isTaken) && scene.placed.push({ ...sign, box });
     });
   }
 

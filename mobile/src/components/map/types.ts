@@ -42,6 +42,10 @@ export interface MapMarker extends LatLng {
   /** Of its outline, and of the dot that stands in for it where there is no room. */
   color: string;
   outline?: Outline | null;
+  /** It stands for more than a point, so it may step aside to find room. */
+  isArea?: boolean;
+  /** A dot until it is selected, even where there is room. */
+  minor?: boolean;
   /** Left out, a tap selects it. */
   onPress?(): void;
 }
@@ -58,9 +62,13 @@ export interface MapViewProps {
   markers: MapMarker[];
   /** This marker is always drawn in full. */
   selectedKey?: string;
+  /** Named like the base map's own, which lacks many. */
+  stations?: (LatLng & { name: string })[];
   userPosition?: LatLng;
-  /** The heights that the screen's own controls cover. */
-  covered: { top: number; bottom: number };
+  /** The two bands, in the middle of the width, that the screen's own controls cover. Markers keep clear of them. */
+  covered: { top: number; bottom: number; width: number };
+  /** How far above the foot the base map's credit stands. */
+  creditBottom: number;
   /** A tap on a dot, an outline or a marker with no action of its own; undefined for one on bare map. */
   onSelect(key: string | undefined): void;
   /** Called each time the map comes to rest. */

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 import {
   Easing,
   useDerivedValue,
@@ -32,6 +32,7 @@ export function useCamera(initial: Camera): [CameraRig, resting: Camera] {
   const liveZoom = useDerivedValue(() => live.value.zoom);
 
   const rig = useMemo((): CameraRig => {
+    const settle = (camera: Camera) => startTransition(() => setResting(camera));
     const now = () => {
       'worklet';
       return between(path.value.from, path.value.to, progress.value);
@@ -50,12 +51,12 @@ export function useCamera(initial: Camera): [CameraRig, resting: Camera] {
       path.value = { from: now(), to };
       progress.value = 0;
       progress.value = withTiming(1, { duration, easing: Easing.out(Easing.cubic) }, (arrived) => {
-        if (arrived) scheduleOnRN(setResting, to);
+        if (arrived) scheduleOnRN(settle, to);
       });
     };
     const rest = () => {
       'worklet';
-      if (progress.value === 1) scheduleOnRN(setResting, path.value.to);
+      if (progress.value === 1) scheduleOnRN(settle, path.value.to);
     };
     return { live, liveZoom, now, destination, jumpTo, glideTo, rest };
   }, [live, liveZoom, path, progress]);

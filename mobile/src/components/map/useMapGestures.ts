@@ -67,7 +67,8 @@ export function useMapGestures(
       .runOnJS(true)
       .maxDistance(TAP_SLOP)
       .onBegin(({ x, y }) => touches.onHold({ x, y }))
-      .onEnd(({ x, y }, succeeded) => succeeded && touches.onTap({ x, y }))
+      // A quick pinch leaves the midpoint of its fingers still, and so passes for a tap.
+      .onEnd(({ x, y }, succeeded) => succeeded && !pinched.value && touches.onTap({ x, y }))
       .onFinalize(() => touches.onHold(null));
 
     return Gesture.Simultaneous(pan, pinch, tap);

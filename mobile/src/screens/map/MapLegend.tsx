@@ -25,7 +25,7 @@ export function MapLegend({ prices, layers }: { prices?: MapPrices; layers: Laye
   return (
     <View
       pointerEvents="none"
-      className="max-w-full gap-1 self-start rounded-field bg-raised px-2.5 py-1.5"
+      className="max-w-full gap-1 self-start rounded-field bg-raised px-2.5 py-1"
       style={floating}
     >
       <Text variant="caption" weight="strong" color="secondary">

@@ -20,16 +20,18 @@ import type { UnplacedDong } from './priceMarkers';
 import { useLocate } from './useLocate';
 import { useMarkers } from './useMarkers';
 
-const HEADER_HEIGHT = 104;
 const CREDIT_HEIGHT = 24;
+const BUTTON_HEIGHT = 44;
 
 function PriceMap() {
   const t = useMapText();
   const params = useLocalSearchParams();
   const insets = useSafeAreaInsets();
+  const aboveTabBar = insets.bottom + TAB_BAR.margin + TAB_BAR.height;
+  const [header, setHeader] = useState({ width: 0, height: 0 });
   const covered = useMemo(
-    () => ({ top: insets.top + HEADER_HEIGHT, bottom: insets.bottom + TAB_BAR.margin + TAB_BAR.height }),
-    [insets.top, insets.bottom],
+    () => ({ top: header.height, bottom: aboveTabBar + CREDIT_HEIGHT + BUTTON_HEIGHT, width: header.width }),
+    [header.height, header.width, aboveTabBar],
   );
 
   const map = useRef<MapHandle>(null);
@@ -82,18 +84,25 @@ function PriceMap() {
         initialPosition={knownPosition ?? nationalPosition()}
         markers={markers}
         selectedKey={selectedKey}
+        stations={prices?.stations}
         userPosition={userPosition}
         covered={covered}
+        creditBottom={aboveTabBar + 2}
         onSelect={select}
         onRegionChange={onRegionChange}
       />
       <View
         pointerEvents="box-none"
         className="w-full max-w-page flex-1 self-center px-5"
-        style={{ paddingTop: insets.top + 8, paddingBottom: covered.bottom + CREDIT_HEIGHT }}
+        style={{ paddingBottom: aboveTabBar + CREDIT_HEIGHT }}
       >
-        <MapHeader bounds={region?.visible} />
-        <View pointerEvents="box-none" className="flex-1 pt-1">
+        <View
+          pointerEvents="box-none"
+          className="-mx-5 mb-auto px-5"
+          style={{ paddingTop: insets.top + 8 }}
+          onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeader(layout)}
+        >
+          <MapHeader bounds={region?.visible} />
           <MapLegend prices={prices} layers={layers} />
         </View>
         {place ? (

@@ -44,8 +44,6 @@ export interface LayerMarker extends MapMarker {
   facts: string;
 }
 
-export const layerMarkerKey = (layer: MapLayer, id: string): string => `${layer} ${id}`;
-
 export function layerMarkers({ layer, items }: LayerView, colors: MapColors, format: Format): LayerMarker[] {
   const t = useMapText.now;
   const known = new Map<string | null, { name: string; icon: IconName | null }>(
@@ -68,10 +66,11 @@ export function layerMarkers({ layer, items }: LayerView, colors: MapColors, for
     const color = colors[layer];
     const look = { shape: 'badge', icon, color, count: count ?? rank ?? undefined } as const;
     return {
-      key: layerMarkerKey(layer, id),
+      key: `${layer} ${id}`,
       lat,
       lng,
       outline,
+      isArea: !!outline || layer === 'school' || layer === 'development',
       label: joinFacts(title, facts),
       look,
       color,

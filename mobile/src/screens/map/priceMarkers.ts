@@ -1,5 +1,6 @@
 import type { MapBubble, MapFigure, MapLevel, MapPin, MapPrices, PinMetric } from '@apt/contract/api/map';
 import { roundToTenth } from '@apt/contract/ratios';
+import { DEAL_KINDS } from '@apt/contract/vocabulary';
 import { shortPropertyName, shortRegionName } from '@/components/map/names';
 import type { MapMarker, MapPosition } from '@/components/map/types';
 import { openProperty } from '@/components/property/openProperty';
@@ -7,6 +8,7 @@ import { joinFacts } from '@/components/property/wording';
 import { useCommonText } from '@/i18n/common';
 import { DASH, type Format } from '@/i18n/format';
 import { useMapText } from '@/i18n/map';
+import { usePropertyText } from '@/i18n/property';
 import type { ColorRole, Colors } from '@/theme/colors';
 
 export type UnplacedDong = MapPrices['unplaced'][number];
@@ -61,6 +63,9 @@ export function priceMarkers(
   { format, colors, moveTo, listUnplaced }: MarkerContext,
 ): MapMarker[] {
   const [t, common] = [remembered(useMapText.now), remembered(useCommonText.now)];
+  const marks = remembered(usePropertyText.now);
+  // A deposit among sale prices would be read as one of them.
+  const shownKind = DEAL_KINDS.find((kind) => pins.some(({ deal }) => deal?.kind === kind));
   const dotColor = (figure: MapFigure | null) =>
     !figure || figure.old ? colors.faint : figure.kind === 'sale' ? colors.accent : colors.blue;
   /** An apartment sale goes without saying. */
@@ -71,8 +76,9 @@ export function priceMarkers(
 
   function pinMarker({ id, name, lat, lng, deal }: MapPin): MapMarker {
     const size = deal?.size ? format.area(deal.size) : null;
+    const mark = deal?.offMarket && isMoney(metric) && marks(deal.kind === 'sale' ? 'direct' : 'renewal');
     const caption = deal
-      ? joinFacts(unusual(deal), size, deal.old && deal.dealDate.slice(0, 4))
+      ? joinFacts(unusual(deal), size, mark, deal.old && deal.dealDate.slice(0, 4))
       : t('noDeal');
     return {
       key: `property ${id}`,
@@ -84,6 +90,7 @@ export function priceMarkers(
             describe(deal, metric, format, 'exact'),
             unusual(deal),
             size,
+            mark,
             format.month(deal.dealDate),
             deal.old && t('oldDeal'),
           )
@@ -97,6 +104,7 @@ export function priceMarkers(
         faded: deal?.old ?? true,
       },
       color: dotColor(deal),
+      minor: deal?.kind !== shownKind || deal?.value === null,
       onPress: () => openProperty(id, deal),
     };
   }
@@ -121,6 +129,7 @@ export function priceMarkers(
         faded: typical?.old ?? true,
       },
       color: dotColor(typical),
+      isArea: true,
       onPress: () => moveTo({ ...focus, zoom: ZOOM_INTO[level]! }),
     };
   }
@@ -134,6 +143,7 @@ export function priceMarkers(
       label: useMapText.now('unplacedTitle', values),
       look: { shape: 'note', text: useMapText.now('unplaced', values) },
       color: colors.faint,
+      isArea: true,
       onPress: () => listUnplaced(dong),
     };
   }

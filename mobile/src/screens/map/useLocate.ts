@@ -1,5 +1,5 @@
-import { isInKorea } from '@apt/contract/geometry';
 import type { LatLng } from '@apt/contract/mercator';
+import { polygonContains } from 'd3-polygon';
 import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import { useCallback, useState } from 'react';
 import { useMapText } from '@/i18n/map';
@@ -8,6 +8,16 @@ import { showToast } from '@/store/toast';
 const SLOW_FIX_MS = 8000;
 // Without an age, the web version accepts a position from any time ago.
 const FIX = { accuracy: Accuracy.Balanced, maximumAge: 10_000 };
+
+/** Roughly, with its islands. A box would take in Kyushu. */
+const KOREA: [lng: number, lat: number][] = [
+  [124.3, 38.1],
+  [128.4, 38.7],
+  [132.2, 37.5],
+  [129.3, 34.85],
+  [126.8, 32.9],
+  [124.8, 33],
+];
 
 async function findUser(): Promise<LatLng | 'denied' | 'slow' | 'abroad'> {
   const { status } = await requestForegroundPermissionsAsync();
@@ -18,7 +28,7 @@ async function findUser(): Promise<LatLng | 'denied' | 'slow' | 'abroad'> {
   const fix = await Promise.race([getCurrentPositionAsync(FIX), tooLate]).finally(() => clearTimeout(timer));
   if (!fix) return 'slow';
   const { latitude: lat, longitude: lng } = fix.coords;
-  return isInKorea(lat, lng) ? { lat, lng } : 'abroad';
+  return polygonContains(KOREA, [lng, lat]) ? { lat, lng } : 'abroad';
 }
 
 /** `locate` gives the user's position, or says in a toast why it cannot. */

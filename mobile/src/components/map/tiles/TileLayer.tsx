@@ -1,14 +1,25 @@
 import { tileFileName } from '@apt/contract/tiles';
 import { memo, useEffect, useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { useAnimatedReaction, useSharedValue, type DerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { offsetFrom, type Camera, type Frame } from '../camera';
+import { MIN_ZOOM, offsetFrom, type Camera, type Frame } from '../camera';
 import { Plane } from '../Plane';
 import { Cell } from './Cell';
-import { TILE_MARGIN, useDrawings } from './useDrawings';
+import { useDrawings } from './useDrawings';
 
-/** In zoom steps: past these a drawing leaves the edges bare, or is too blurred. */
-const STALE = { zoomedOut: -0.7, zoomedIn: 2 };
+/** How far past each edge the map is drawn, in points. */
+const TILE_MARGIN = 200;
+/** In zoom steps: past these even the backdrop leaves the edges bare, or the drawing is too blurred. */
+const STALE = { zoomedOut: -1.5, zoomedIn: 2 };
+const BACKDROP_STEPS = 2;
+
+/** A wider, coarser map. It lies under the sharp one, and shows wherever a gesture outruns that. */
+function backdropOf({ x, y, zoom, width, height }: Frame): Frame {
+  const coarse = Math.max(Math.round(zoom) - BACKDROP_STEPS, MIN_ZOOM - 1);
+  const share = 2 ** (coarse - zoom - STALE.zoomedOut);
+  return { x, y, zoom: coarse, width: width * share, height: height * share };
+}
 
 /** The resting frame or, while the camera runs past what was drawn for it, one along the way. */
 function useFrameToDraw(resting: Frame, live: DerivedValue<Camera>): Frame {
@@ -35,18 +46,29 @@ function useFrameToDraw(resting: Frame, live: DerivedValue<Camera>): Frame {
   return useMemo(() => ({ ...resting, ...passing }), [resting, passing]);
 }
 
-export const TileLayer = memo(function TileLayer({
-  resting,
-  live,
-}: {
-  resting: Frame;
+interface TileLayerProps {
+  frame: Frame;
   live: DerivedValue<Camera>;
-}) {
-  return useDrawings(useFrameToDraw(resting, live)).map(({ id, anchor, cells }) => (
+}
+
+function Drawings({ frame, margin, live }: TileLayerProps & { margin: number }) {
+  return useDrawings(frame, margin).map(({ id, anchor, cells }) => (
     <Plane key={id} anchor={anchor} live={live}>
       {cells.map((cell) => (
         <Cell key={tileFileName(cell.address)} {...cell} anchor={anchor} />
       ))}
     </Plane>
   ));
+}
+
+export const TileLayer = memo(function TileLayer({ frame: resting, live }: TileLayerProps) {
+  const frame = useFrameToDraw(resting, live);
+  const backdrop = useMemo(() => backdropOf(frame), [frame]);
+  return (
+    // Or else each touch would be tested against every street.
+    <View pointerEvents="none">
+      <Drawings frame={backdrop} margin={0} live={live} />
+      <Drawings frame={frame} margin={TILE_MARGIN} live={live} />
+    </View>
+  );
 });

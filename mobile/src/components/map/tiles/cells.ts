@@ -1,13 +1,21 @@
 import type { TileAddress } from '@apt/contract/tiles';
 import { cross, range, sort } from 'd3-array';
+import { PixelRatio, Platform } from 'react-native';
 import { worldSize, type Frame } from '../camera';
 
-/** Phones draw each SVG into a bitmap of its size, so a cell stays under this however far its tile is enlarged. */
-const LARGEST_CELL = 640;
+/** In points, unless there is no finer tile. */
+const LARGEST_TILE = 640;
+/** Phones draw each SVG into a bitmap of its size, so on a dense screen a tile is cut into cells of 1,280 pixels at most. */
+const LARGEST_CELL = Platform.OS === 'web' ? LARGEST_TILE : Math.min(LARGEST_TILE, 1280 / PixelRatio.get());
+
+const levelOf = (zoom: number, largestSide: number): number =>
+  Math.ceil(Math.log2(worldSize(zoom) / largestSide));
+
+export const tileLevelAt = (zoom: number): number => levelOf(zoom, LARGEST_TILE);
 
 /** The squares of the map that a frame and its margin touch, the nearest to its middle first. */
 export function cellsOf({ x, y, zoom, width, height }: Frame, margin: number): TileAddress[] {
-  const level = Math.ceil(Math.log2(worldSize(zoom) / LARGEST_CELL));
+  const level = levelOf(zoom, LARGEST_CELL);
   const across = 2 ** level;
   function spanned(middle: number, points: number): number[] {
     const half = (points / 2 + margin) / worldSize(zoom);

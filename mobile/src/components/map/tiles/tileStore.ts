@@ -1,5 +1,6 @@
 import { TILE_LEVELS, tileFileName, type Tile, type TileAddress } from '@apt/contract/tiles';
 import { bundledAsset, isBundled } from './bundledTiles';
+import { tileLevelAt } from './cells';
 import { readJsonAsset } from './readAsset';
 
 const TILES_KEPT = 96;
@@ -11,15 +12,15 @@ export interface LoadedTile extends Tile {
 /** In order of use, the oldest first. */
 const kept = new Map<string, Promise<LoadedTile>>();
 
-function finestTileOver(cell: TileAddress): TileAddress | undefined {
+function finestTileOver(cell: TileAddress, finest: number): TileAddress | undefined {
   if (cell.level < TILE_LEVELS.first) return undefined;
-  if (isBundled(tileFileName(cell))) return cell;
-  return finestTileOver({ level: cell.level - 1, column: cell.column >> 1, row: cell.row >> 1 });
+  if (cell.level <= finest && isBundled(tileFileName(cell))) return cell;
+  return finestTileOver({ level: cell.level - 1, column: cell.column >> 1, row: cell.row >> 1 }, finest);
 }
 
-/** The finest tile that covers a cell, if any does. */
-export async function loadTileFor(cell: TileAddress): Promise<LoadedTile | undefined> {
-  const address = finestTileOver(cell);
+/** The tile that a cell is drawn from at a zoom, if any covers it. */
+export async function loadTileFor(cell: TileAddress, zoom: number): Promise<LoadedTile | undefined> {
+  const address = finestTileOver(cell, tileLevelAt(zoom));
   if (!address) return undefined;
   const name = tileFileName(address);
   const tile =

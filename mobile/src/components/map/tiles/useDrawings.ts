@@ -6,9 +6,6 @@ import type { CellContent } from './Cell';
 import { cellsOf } from './cells';
 import { loadTileFor } from './tileStore';
 
-/** How far past each edge the map is drawn, in points. */
-export const TILE_MARGIN = 200;
-
 /** The map at one zoom. */
 interface Drawing {
   id: number;
@@ -23,7 +20,7 @@ const isSameCell = (a: TileAddress, b: TileAddress): boolean => a.column === b.c
  * Drawings from the bottom up. The top one gains a cell each frame, so that none is long, and those under it
  * stay until it is whole, so that the map is never blank.
  */
-export function useDrawings(frame: Frame): Drawing[] {
+export function useDrawings(frame: Frame, margin: number): Drawing[] {
   const [drawings, setDrawings] = useState<Drawing[]>([]);
   const shown = useRef(drawings);
   // The web build fetches its tiles, so it tries again on reconnecting.
@@ -42,11 +39,11 @@ export function useDrawings(frame: Frame): Drawing[] {
         .filter((other) => other !== top)
         .filter((_, at, all) => at === 0 || at === all.length - 1);
 
-      const wanted = cellsOf(frame, TILE_MARGIN);
+      const wanted = cellsOf(frame, margin);
       const loads = wanted
         .filter((address) => !top.cells.some((cell) => isSameCell(cell.address, address)))
         .map((address) =>
-          loadTileFor(address).then(
+          loadTileFor(address, frame.zoom).then(
             (tile) => ({ address, tile }),
             () => null,
           ),
@@ -64,7 +61,7 @@ export function useDrawings(frame: Frame): Drawing[] {
 
     void draw();
     return () => void (superseded = true);
-  }, [frame, online]);
+  }, [frame, margin, online]);
 
   return drawings;
 }

@@ -1,3 +1,4 @@
+import { project } from '@apt/contract/mercator';
 import { TILE_EXTENT, type TileLabelKind } from '@apt/contract/tiles';
 import { useEffect, useMemo, useState } from 'react';
 import { shallow } from 'zustand/shallow';
@@ -5,6 +6,7 @@ import { useFormat } from '@/i18n/format';
 import { MARKER_MARGIN, type Frame } from '../camera';
 import { shortRegionName } from '../names';
 import type { Sign } from '../scene';
+import type { MapViewProps } from '../types';
 import { cellsOf } from './cells';
 import { loadTileFor, type LoadedTile } from './tileStore';
 
@@ -19,13 +21,18 @@ const SHOWN: [TileLabelKind, from: number, to: number][] = [
 ];
 
 /** The names on the base map around a frame, and whom to credit for it. */
-export function useTileLabels(frame: Frame): { labels: Sign[]; credit?: string } {
+export function useTileLabels(
+  frame: Frame,
+  stations: MapViewProps['stations'],
+): { labels: Sign[]; credit?: string } {
   const format = useFormat();
   const [tiles, setTiles] = useState<LoadedTile[]>([]);
 
   useEffect(() => {
     let superseded = false;
-    const loads = cellsOf(frame, MARKER_MARGIN).map((cell) => loadTileFor(cell).catch(() => undefined));
+    const loads = cellsOf(frame, MARKER_MARGIN).map((cell) =>
+      loadTileFor(cell, frame.zoom).catch(() => undefined),
+    );
     void Promise.all(loads).then((loaded) => {
       const found = new Set(loaded.filter((tile) => tile !== undefined));
       if (!superseded) setTiles((earlier) => (shallow(new Set(earlier), found) ? earlier : [...found]));
@@ -48,10 +55,14 @@ export function useTileLabels(frame: Frame): { labels: Sign[]; credit?: string }
             angle: label.angle ?? 0,
           },
         }));
-    return SHOWN.filter(([, from, to]) => frame.zoom >= from && frame.zoom < to).flatMap(([kind]) =>
-      tiles.flatMap((tile) => signsOf(kind, tile)),
-    );
-  }, [tiles, frame.zoom, format]);
+    const given = (stations ?? []).map((station): Sign => ({
+      key: `station ${station.name}`,
+      ...project(station),
+      look: { shape: 'label', kind: 'station', text: station.name, angle: 0 },
+    }));
+    const kinds = SHOWN.filter(([, from, to]) => frame.zoom >= from && frame.zoom < to);
+    return [...given, ...kinds.flatMap(([kind]) => tiles.flatMap((tile) => signsOf(kind, tile)))];
+  }, [tiles, stations, frame.zoom, format]);
 
   return { labels, credit: tiles[0]?.credit };
 }
