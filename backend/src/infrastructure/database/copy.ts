@@ -1,3 +1,5 @@
+import { is } from 'drizzle-orm';
+import { PgTransaction } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Db } from './database';
 
@@ -35,12 +37,11 @@ const pipelinedCopy = (statement: string, data: Buffer, done: (error?: Error) =>
 
 /** Bulk-loads a batch of `copyLine`s into a target such as `deals (id, price)`. */
 export function copyInto(db: Db, target: string, lines: string | Uint8Array): Promise<void> {
-  return db.transaction((tx) => {
-    // Drizzle has no COPY, so this borrows the connection of its transaction.
-    const { client } = tx._.session as unknown as { client: pg.PoolClient };
-    return new Promise<void>((resolve, reject) => {
-      const settle = (error?: Error) => (error ? reject(error) : resolve());
-      client.query(pipelinedCopy(`copy ${target} from stdin`, Buffer.from(lines), settle));
-    });
+  if (!is(db, PgTransaction)) return db.transaction((tx) => copyInto(tx, target, lines));
+  // Drizzle has no COPY, so this borrows the connection of its transaction.
+  const { client } = db._.session as unknown as { client: pg.PoolClient };
+  return new Promise((resolve, reject) => {
+    const settle = (error?: Error) => (error ? reject(error) : resolve());
+    client.query(pipelinedCopy(`copy ${target} from stdin`, Buffer.from(lines), settle));
   });
 }

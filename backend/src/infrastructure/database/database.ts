@@ -2,10 +2,12 @@ import path from 'node:path';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
+import type pg from 'pg';
 import type { Logger } from '../logger';
 import { PROJECT_ROOT } from '../settings';
 import { openEmbeddedPool } from './embeddedPool';
 import { createProcessLocks, type WithLock } from './locks';
+import { PreparingPool } from './preparingPool';
 import { openServerPool } from './serverPool';
 
 /** The database or a transaction. The embedded one has one connection: inside a transaction, use only its `tx`. */
@@ -29,7 +31,7 @@ export async function openDatabase(location: DatabaseLocation, log: Logger): Pro
   const { pool, close, withLock } = embedded
     ? { ...(await openEmbeddedPool(location.folder)), withLock: createProcessLocks() }
     : await openServerPool(location.url, log);
-  const db = drizzle(pool, { casing: 'snake_case' });
+  const db = drizzle(new PreparingPool(pool) as unknown as pg.Pool, { casing: 'snake_case' });
   await withLock('migrate', () => migrate(db, { migrationsFolder }));
   return { db, embedded, withLock, close };
 }

@@ -8,7 +8,7 @@ interface EmscriptenFiles {
 
 const NO_FSYNC = '-F';
 // Emscripten's fdatasync does nothing, so the log is synced with fsync.
-const TUNING = ['wal_sync_method=fsync', 'work_mem=32MB', 'random_page_cost=1.1'];
+const TUNING = ['wal_sync_method=fsync', 'work_mem=32MB', 'random_page_cost=1.1', 'max_wal_size=128MB'];
 
 /** Every other message begins with a letter; this one begins with its length. */
 const isStartup = (messages: Uint8Array): boolean => messages[0] === 0;

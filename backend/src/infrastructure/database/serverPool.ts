@@ -2,6 +2,7 @@ import pg from 'pg';
 import { Refusal } from '../../domain/refusal';
 import type { Logger } from '../logger';
 import { ServerLocks, type WithLock } from './locks';
+import type { Connections } from './preparingPool';
 
 const SESSION_SETTINGS = [
   // Compiling a plan takes longer than any of our queries runs.
@@ -12,8 +13,7 @@ const SESSION_SETTINGS = [
   'tcp_keepalives_count=3',
 ];
 
-/** The two calls that Drizzle makes of a pool, which it knows by the "Pool" in this name. */
-class GuardedPool {
+class GuardedConnections implements Connections {
   constructor(
     private readonly pool: pg.Pool,
     private readonly locks: ServerLocks,
@@ -38,7 +38,7 @@ class GuardedPool {
     return client;
   }
 
-  async query(statement: pg.QueryConfig, values?: unknown[]): Promise<pg.QueryResult> {
+  async query(statement: pg.QueryConfig, values: unknown[]): Promise<pg.QueryResult> {
     const client = await this.connect();
     return client.query(statement, values).finally(client.release);
   }
@@ -47,7 +47,7 @@ class GuardedPool {
 export async function openServerPool(
   connectionString: string,
   log: Logger,
-): Promise<{ pool: pg.Pool; withLock: WithLock; close(): Promise<void> }> {
+): Promise<{ pool: Connections; withLock: WithLock; close(): Promise<void> }> {
   const onLost = (err: Error) => log.warn({ err }, 'A database connection was lost');
   const config = {
     connectionString,
@@ -67,7 +67,7 @@ export async function openServerPool(
   }
   const locks = new ServerLocks(() => new pg.Client(config).on('error', onLost));
   return {
-    pool: new GuardedPool(pool, locks) as unknown as pg.Pool,
+    pool: new GuardedConnections(pool, locks),
     withLock: locks.withLock,
     close: () => pool.end(),
   };
