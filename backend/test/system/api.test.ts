@@ -1,3 +1,5 @@
+import { gunzipSync } from 'node:zlib';
+import { request } from 'undici';
 import { expect, it } from 'vitest';
 import { serverForSuite } from '../support/testServer';
 
@@ -28,4 +30,15 @@ it.each([
 ])('refuses the wrong file with its cause: %j', async (content, cause) => {
   const { status, body } = await server.upload(content);
   expect([status, body.error.message]).toEqual([400, expect.stringMatching(cause)]);
+});
+
+it('compresses an answer only for a caller that takes it, and answers 304 to one that has it', async () => {
+  const ask = (headers) => request(`${server.url}/api/v1/regions`, { headers });
+  const plain = await ask({});
+  const packed = await ask({ 'accept-encoding': 'gzip' });
+  expect(packed.headers).toMatchObject({ 'content-encoding': 'gzip', vary: 'Accept-Encoding' });
+  expect(String(gunzipSync(await packed.body.arrayBuffer()))).toBe(await plain.body.text());
+  expect((await ask({ 'accept-encoding': 'gzip', 'if-none-match': packed.headers.etag })).statusCode).toBe(
+    304,
+  );
 });

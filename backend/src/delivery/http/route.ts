@@ -5,6 +5,7 @@ import { parseOrRefuse, Refusal } from '../../domain/refusal';
 import { audited } from '../../usecase/console/auditLog';
 import type { Services } from '../../usecase/services';
 import { addressOf, identify, type Caller } from './access';
+import { sendJson } from './sendJson';
 
 export type Call<E extends Endpoint> = ParsedRequestOf<E> &
   Caller[E['access']] & { services: Services; request: Request; response: Response };
@@ -59,7 +60,7 @@ export function route<E extends Endpoint>(
         ? audited(services, { action, input, address: addressOf(request) }, answer)
         : answer());
       if (response.headersSent) return;
-      if (endpoint.response) response.status(endpoint.status ?? 200).json(reply);
+      if (endpoint.response) sendJson(request, response.status(endpoint.status ?? 200), reply);
       else response.status(204).end();
     },
   };
