@@ -5,6 +5,7 @@ import { auctionsCapability } from './auctions/capability';
 import { basemapCapability } from './basemap/capability';
 import { dealsCapability } from './deals/capability';
 import { developmentCapability } from './development/capability';
+import { figuresCapability } from './figures/capability';
 import { forecastCapability } from './forecast/capability';
 import { importsCapability } from './imports/capability';
 import { listingsCapability } from './listings/capability';
@@ -23,6 +24,7 @@ import type { Capability } from './capability';
 /** In the order of refreshing: each may read the figures of those above it. */
 export const capabilities: Capability[] = [
   importsCapability,
+  figuresCapability,
   regionsCapability,
   dealsCapability,
   announcedCapability,
