@@ -1,44 +1,45 @@
-import { lastDayOf } from '@apt/contract/dates';
 import { MAX_INTEGER } from '@apt/contract/fields';
+import type { DealKind, PropertyType } from '@apt/contract/vocabulary';
 import { z } from 'zod';
+import { readDate, readMonth } from './speltDates';
+
+export { readDate, readMonth };
 
 /** Values as people and spreadsheets write them. Each reader gives null for what it cannot read. */
 
 /** The apostrophe with which our own exports keep a spreadsheet from running a name as a formula. */
 const FORMULA_GUARD = /^'(?=[=+\-@＝＋－＠])/;
 
+/** Control codes, marks of no width, and half a surrogate pair, which JSON can spell and PostgreSQL cannot hold. */
+const INVISIBLE = /(?![\t\n\r])[\p{Cc}\p{Cs}\u200B\uFEFF]/gu;
+const ODD_SPACE_OR_WIDE_LETTER = /[\u00A0\u2000-\u200A\u202F\u3000０-９Ａ-Ｚａ-ｚ，．]/g;
+
+/** pandas writes every whole number of a column so, once one of its cells is empty. */
+const NEEDLESS_POINT = /^(-?\d+)\.0$/;
+
 export function cleanCell(cell: string | undefined): string | undefined {
-  const text = cell?.replaceAll('\0', '').trim().replace(FORMULA_GUARD, '').normalize('NFC');
+  const text = cell
+    ?.replace(INVISIBLE, '')
+    .replace(ODD_SPACE_OR_WIDE_LETTER, (letter) => letter.normalize('NFKC'))
+    .trim()
+    .replace(FORMULA_GUARD, '')
+    .replace(NEEDLESS_POINT, '$1')
+    .normalize('NFC');
   return text === '' || text === '-' ? undefined : text;
 }
 
 /** A comma only ever groups thousands: `84,97` is refused, not read as 8,497. */
-export const readNumber = (text: string): number | null =>
-  /^[+-]?(?=\.?\d)(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?$/.test(text) ? Number(text.replaceAll(',', '')) : null;
+const NUMBER = /^[+-]?(?=\.?\d)(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?(e[+-]?\d\d?)?$/i;
 
-const SPELT_DATE = /^(\d{4})\s*[-./년]\s*(\d{1,2})\s*[-./월]\s*(\d{1,2})\s*[.일]?(?:[ T]\d{1,2}:[\d:.]+)?$/;
-const SPELT_MONTH = /^(\d{4})\s*[-./년]?\s*(\d{1,2})\s*[.월]?$/;
-
-function toMonth(year: string, month: string): string | null {
-  const isMonth = /^(19|20)/.test(year) && Number(month) >= 1 && Number(month) <= 12;
-  return isMonth ? `${year}-${month.padStart(2, '0')}` : null;
+export function readNumber(text: string): number | null {
+  const value = NUMBER.test(text) ? Number(text.replaceAll(',', '')) : NaN;
+  return Number.isFinite(value) ? value : null;
 }
 
-/** The year comes first, as in Korea. `01/02/2024` could be either of two days, and is refused. */
-export function readDate(text: string): string | null {
-  const [, year = '', monthOfYear = '', day = ''] =
-    SPELT_DATE.exec(text) ?? /^(\d{4})(\d\d)(\d\d)$/.exec(text) ?? [];
-  const month = toMonth(year, monthOfYear);
-  const date = `${month}-${day.padStart(2, '0')}`;
-  return month && Number(day) >= 1 && date <= lastDayOf(month) ? date : null;
-}
-
-export function readMonth(text: string): string | null {
-  const [, year, month] = SPELT_MONTH.exec(text) ?? [];
-  return year && month ? toMonth(year, month) : (readDate(text)?.slice(0, 7) ?? null);
-}
-
-export const textCell = z.string('is missing').max(1000, 'is over 1,000 characters');
+export const textCell = z
+  .string('is missing')
+  .max(1000, 'is over 1,000 characters')
+  .regex(/^[^\uFFFD]*$/, 'has letters that were garbled when the file was saved');
 
 export const cellOf = <T>(read: (text: string) => T | null, expected: string) =>
   textCell.transform((text, context) => {
@@ -54,7 +55,12 @@ export const monthCell = cellOf(readMonth, 'a month such as 2025-01');
 export const rangeCell = (min: number, max: number) =>
   numberCell.refine((value) => value >= min && value <= max, `must be from ${min} to ${max}`);
 export const integerCell = (min = 0, max = MAX_INTEGER) =>
-  rangeCell(min, max).refine(Number.isInteger, 'must be a whole number');
+  textCell
+    .refine(
+      (text) => !/^[1-9]\d{0,2}\.\d{3}$/.test(text),
+      'must be a whole number, with commas between its thousands',
+    )
+    .pipe(rangeCell(min, max).refine(Number.isInteger, 'must be a whole number'));
 
 export const latitudeCell = rangeCell(32, 40);
 export const longitudeCell = rangeCell(123, 133);
@@ -78,6 +84,25 @@ export function choiceCell<Value extends string>(otherNames: Record<Value, strin
   );
   return cellOf((text) => byName.get(plain(text)) ?? null, `one of ${values.join(', ')}`);
 }
+
+export const propertyTypeCell = choiceCell<PropertyType>({
+  apartment: ['아파트'],
+  officetel: ['오피스텔'],
+  villa: ['빌라', '연립', '다세대', '연립다세대'],
+  presale: ['분양권', '입주권', '분양입주권'],
+  office: ['사무실'],
+  shop: ['상가'],
+  commercial: ['건물'],
+  land: ['토지'],
+  reconstruction: ['재건축'],
+  redevelopment: ['재개발'],
+});
+
+export const dealKindCell = choiceCell<DealKind>({
+  sale: ['매매'],
+  lease: ['jeonse', '전세'],
+  monthly: ['월세'],
+});
 
 export const flagCell = choiceCell({
   yes: ['y', 'true', '1', 'o', '예', '있음'],

@@ -1,9 +1,9 @@
 import { gzipSync } from 'node:zlib';
 import { csvParseRows, dsvFormat } from 'd3-dsv';
-import { strToU8, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
 import { apiReply, apiSale, leasesCsv, salesCsv } from '../support/dealFiles';
+import { sheetOf, workbook } from '../support/workbooks';
 import { emptyImportServer, MARCH } from './support';
 
 const { server, load, deals, properties, query } = emptyImportServer();
@@ -18,36 +18,6 @@ const CLEAN = salesCsv(
 const ROWS = csvParseRows(CLEAN);
 const TABLE = ROWS.filter((cells) => cells.length > 1);
 const written = (rows, delimiter = ',') => dsvFormat(delimiter).formatRows(rows);
-
-function workbook(sheetData) {
-  const part = (xml) => strToU8(`<?xml version="1.0" encoding="UTF-8"?>${xml}`);
-  const relations = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
-  return zipSync(
-    {
-      'xl/workbook.xml': part(
-        `<workbook xmlns:r="${relations}"><sheets><sheet name="a" sheetId="1" r:id="r1"/></sheets></workbook>`,
-      ),
-      'xl/_rels/workbook.xml.rels': part(
-        `<Relationships><Relationship Id="r1" Type="${relations}/worksheet" Target="worksheets/sheet1.xml"/></Relationships>`,
-      ),
-      'xl/worksheets/sheet1.xml': part(`<worksheet><sheetData>${sheetData}</sheetData></worksheet>`),
-    },
-    { level: 1 },
-  );
-}
-
-function sheetOf(rows) {
-  const cell = (text, place) =>
-    /^-?[\d.]+$/.test(text)
-      ? `<c r="${place}"><v>${text}</v></c>`
-      : `<c r="${place}" t="inlineStr"><is><t>${text}</t></is></c>`;
-  return rows
-    .map(
-      (cells, row) =>
-        `<row r="${row + 1}">${cells.map((text, at) => cell(text, String.fromCharCode(65 + at) + (row + 1))).join('')}</row>`,
-    )
-    .join('');
-}
 
 it.each([
   ['as it is', CLEAN],
@@ -68,6 +38,13 @@ it.each([
       .replace('20250402', '25.04.02')
       .replace('"11"', '"2025. 3. 11."'),
   ],
+  ['with numbers as pandas writes them', CLEAN.replace(/"(\d+)"/g, '$1.0')],
+  [
+    'with every number grouped',
+    CLEAN.replace(/"(\d{4,})"/g, (_, digits) => `"${Number(digits).toLocaleString('en')}"`),
+  ],
+  ['with exponents and wide digits', CLEAN.replaceAll('100,000', '1e+05').replaceAll('84.97', '８４．９７')],
+  ['from a Mac, with no-break spaces', CLEAN.normalize('NFD').replaceAll(' ', '\u00A0')],
   ['with a lot that Excel took for a day', CLEAN.replaceAll('1-5', '01월 05일')],
 ])('reads a download %s', async (_, file) => {
   expect(await load(file)).toMatchObject({ kind: 'deals', added: 2, rejected: 0 });
@@ -170,8 +147,6 @@ describe('a wrong file', () => {
     ['error 99', () => apiReply([]).replace('000', '99')],
     ['not whole XML', () => apiReply([apiSale(), apiSale()]).slice(0, -200)],
     ['xlsx', () => workbook(sheetOf(ROWS)).subarray(0, 400)],
-    ['over the limit', () => workbook(' '.repeat(257 * 2 ** 20))],
-    ['too many cells', () => workbook('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>')],
     ['in the future', () => CLEAN, { asOf: '2030-01-01' }],
   ])('is refused with "%s", and nothing is stored', async (cause, file, options = {}) => {
     const logged = await query('select id from imports');

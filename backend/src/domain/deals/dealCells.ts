@@ -1,15 +1,23 @@
 import type { z } from 'zod';
-import { cellOf, cleanCell, integerCell, monthCell, optional, rangeCell, readDate, textCell } from '../cells';
-import { refusedFile, type Refusal } from '../refusal';
+import {
+  cellOf,
+  cleanCell,
+  integerCell,
+  monthCell,
+  nameCell,
+  optional,
+  rangeCell,
+  readDate,
+  textCell,
+} from '../cells';
+import { refusedFile } from '../refusal';
 import type { DealField, DealLayout } from './layouts';
 import { DEAL_HEADINGS } from './layouts';
 import { MARKS } from './sheet';
 
-const LONGEST_TEXT = 200;
-
 /** The ministry writes later events as `25.01.31`. */
 const eventDateCell = cellOf(
-  (text) => readDate(text.replace(/^(?=\d\d[./-]\d\d?[./-]\d\d?$)/, '20').replace(/(?<=^\d{8})\.0$/, '')),
+  (text) => readDate(text.replace(/^(?=\d\d[./-]\d\d?[./-]\d\d?$)/, '20')),
   'a date such as 25.01.31',
 );
 
@@ -21,7 +29,7 @@ export interface ContractDay {
 }
 
 function readContractDay(text: string): ContractDay | null {
-  const [, first, last] = /^(\d\d?)(?:\s*~\s*(\d\d))?(?:일|\.0)?$/.exec(text) ?? [];
+  const [, first, last] = /^(\d\d?)(?:\s*~\s*(\d\d))?일?$/.exec(text) ?? [];
   if (first) return { day: Number(first), isRange: last !== undefined };
   const date = readDate(text);
   return date ? { day: Number(date.slice(8)), month: date.slice(0, 7) } : null;
@@ -66,9 +74,16 @@ export type CellReaders = {
   text(cells: string[], field: DealField): string | null;
 };
 
-function badCell({ columns, headings }: DealLayout, field: DealField, problem: string): Refusal {
+function checked<Value>(
+  { columns, headings }: DealLayout,
+  field: DealField,
+  schema: z.ZodType<Value>,
+  cell: string | undefined,
+): Value {
+  const { data, error } = schema.safeParse(cell);
+  if (!error) return data;
   const heading = headings[columns[field] ?? -1]?.trim() ?? DEAL_HEADINGS[field][0];
-  return refusedFile(`${heading}: ${problem}`);
+  throw refusedFile(`${heading}: ${error.issues[0]!.message}`);
 }
 
 function columnReader(layout: DealLayout, field: ValueField): (cells: string[]) => unknown {
@@ -81,11 +96,8 @@ function columnReader(layout: DealLayout, field: ValueField): (cells: string[]) 
     const cell = at === undefined ? undefined : cells[at];
     if (cell === lastCell) return lastValue;
     let value = values.get(cell);
-    if (value === undefined) {
-      const { data, error } = DEAL_CELLS[field].safeParse(cleanCell(cell));
-      if (error) throw badCell(layout, field, error.issues[0]!.message);
-      values.set(cell, (value = data));
-    }
+    if (value === undefined)
+      values.set(cell, (value = checked<unknown>(layout, field, DEAL_CELLS[field], cleanCell(cell))));
     lastCell = cell;
     return (lastValue = value);
   };
@@ -95,9 +107,7 @@ export function cellReaders(layout: DealLayout): CellReaders {
   function text(cells: string[], field: DealField): string | null {
     const at = layout.columns[field];
     const cell = at === undefined ? undefined : cleanCell(cells[at]);
-    if (cell && cell.length > LONGEST_TEXT)
-      throw badCell(layout, field, `is over ${LONGEST_TEXT} characters`);
-    return cell ?? null;
+    return cell === undefined ? null : checked(layout, field, nameCell, cell);
   }
   const fields = Object.keys(DEAL_CELLS) as ValueField[];
   return {

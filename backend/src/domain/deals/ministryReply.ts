@@ -32,6 +32,12 @@ const gatewayFailure = z.object({
 
 /** Reads a body from the ministry's API, whichever HTTP status it came with. */
 export function readMinistryReply(xml: string): MinistryReply {
+  if (xml.includes('<!ENTITY'))
+    return {
+      ok: false,
+      code: null,
+      message: 'It declares XML entities, which no reply of the ministry does',
+    };
   let document: unknown;
   try {
     document = parser.parse(xml.trimStart(), true);

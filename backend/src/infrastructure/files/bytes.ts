@@ -3,7 +3,7 @@ import { PassThrough, pipeline } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 import { Refusal, refusedFile } from '../../domain/refusal';
-import { limitBytes } from './limits';
+import { limitBytes, tooMany } from './limits';
 
 const GZIP_MAGIC = Buffer.from([0x1f, 0x8b]);
 export const CHUNK_BYTES = 64 * 1024;
@@ -24,6 +24,17 @@ export async function* unpackedBytes(
     }
   } catch (error) {
     throw error instanceof Refusal ? error : refusedFile(`The file is damaged: ${(error as Error).message}`);
+  }
+}
+
+/** Unpacking is many times quicker than parsing, so a file past a limit is refused before that work begins. */
+export async function checkSize(path: string, mostBytes: number, mostLines: number): Promise<void> {
+  const lineEnds = [0x0a, 0x0d].map((byte) => ({ byte, count: 0 }));
+  for await (const chunk of unpackedBytes(path, mostBytes)) {
+    for (const end of lineEnds) {
+      for (let at = chunk.indexOf(end.byte); at >= 0; at = chunk.indexOf(end.byte, at + 1)) end.count++;
+      if (end.count > mostLines) throw tooMany('lines', mostLines);
+    }
   }
 }
 

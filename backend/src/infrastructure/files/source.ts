@@ -2,9 +2,10 @@ import { buffer, text } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
 import iconv from 'iconv-lite';
 import { refusedFile } from '../../domain/refusal';
-import { CHUNK_BYTES, firstBytes, unpackedBytes } from './bytes';
+import { checkSize, CHUNK_BYTES, firstBytes, unpackedBytes } from './bytes';
 import { delimitedRows, previewDelimited, type Row } from './delimited';
 import { encodingOf } from './encoding';
+import { parseJson } from './json';
 import { FILE_LIMITS } from './limits';
 import { isWorkbook, workbookAsCsv } from './workbook';
 
@@ -15,8 +16,8 @@ export interface Source {
   head: string;
   /** The first rows, when read as a table. */
   preview: string[][];
-  rows(): AsyncIterable<Row[]>;
-  text(): Promise<string>;
+  rows(mostLines: number): AsyncIterable<Row[]>;
+  text(mostBytes?: number): Promise<string>;
 }
 
 async function* decode(bytes: AsyncIterable<Buffer>, encoding: string): AsyncGenerator<string> {
@@ -64,16 +65,13 @@ export async function openSource(path: string, onRead?: (bytes: number) => void)
     path,
     head,
     preview: rows,
-    rows: () => delimitedRows(readText(FILE_LIMITS.table), delimiter),
-    text: () => text(readText(FILE_LIMITS.document)),
+    async *rows(mostLines) {
+      await checkSize(path, FILE_LIMITS.table, mostLines);
+      yield* delimitedRows(readText(FILE_LIMITS.table), delimiter);
+    },
+    text: (mostBytes = FILE_LIMITS.xml) => text(readText(mostBytes)),
   };
 }
 
-export async function readJson(source: Source): Promise<unknown> {
-  const document = await source.text();
-  try {
-    return JSON.parse(document);
-  } catch (error) {
-    throw refusedFile(`The file is not valid JSON: ${(error as Error).message}`);
-  }
-}
+export const readJson = async (source: Source): Promise<unknown> =>
+  parseJson(await source.text(FILE_LIMITS.document));

@@ -9,10 +9,11 @@ const cellText = (cell: unknown): string =>
   cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? '');
 
 const workbookReader = {
-  /** Counts what really comes out, since the sizes that a zip file declares can be false. */
+  /** Also counts what really comes out, since the sizes that a zip file declares can be false. */
   unpacksWithin(bytes: Uint8Array, limit: number): boolean {
     let unpacked = 0;
     const archive = new Unzip((part) => {
+      if ((part.originalSize ?? 0) > limit) unpacked = Infinity;
       part.ondata = (error, chunk) => {
         if (error) throw error;
         unpacked += chunk.length;

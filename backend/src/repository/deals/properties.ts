@@ -13,6 +13,18 @@ export const readBookProperties = (db: Db, book: Book): Promise<StoredProperty[]
 export const readUnmaskedProperties = (db: Db): Promise<StoredProperty[]> =>
   db.select().from(properties).where(not(properties.masked));
 
+/** The dongs that have properties, once for each type. */
+export const listFilings = (
+  db: Db,
+): Promise<Pick<StoredProperty, 'regionCode' | 'districtCode' | 'type'>[]> =>
+  db
+    .selectDistinct({
+      regionCode: properties.regionCode,
+      districtCode: properties.districtCode,
+      type: properties.type,
+    })
+    .from(properties);
+
 export const findStoredProperty = async (db: Db, id: number): Promise<StoredProperty | undefined> =>
   (await db.select().from(properties).where(eq(properties.id, id)))[0];
 

@@ -7,10 +7,7 @@ import { refusedFile } from '../../domain/refusal';
 import type { Address } from '../../domain/regions/directory';
 import { readUnmaskedProperties, type StoredProperty } from '../../repository/deals/properties';
 import { cachedUntilChanged } from '../figures/cached';
-import type { Publish } from '../imports/importer';
-import type { ImportRun } from '../imports/importRun';
 import { loadRegionDirectory } from '../regions/regionDirectory';
-import { enterComplexes } from './ledger/enterComplexes';
 
 /** A property as another source names it. */
 export interface PropertyQuery {
@@ -23,7 +20,7 @@ export interface PropertyQuery {
   roadAddress?: string | null;
 }
 
-export type NewProperty = PropertyQuery &
+type NewProperty = PropertyQuery &
   Pick<Description, 'type'> &
   Partial<Pick<Description, 'aptSeq' | 'households' | 'lat' | 'lng'>>;
 
@@ -82,32 +79,3 @@ export const loadPropertyFinder = cachedUntilChanged(
     };
   },
 );
-
-/** For an importer whose records may concern a property that has no deal yet. Undoing the import removes it again. */
-export interface PropertyIntake {
-  /** Throws a `Refusal` for an unknown dong. The `id` of a new property is set by `stage`. */
-  findOrAdd(property: NewProperty): { readonly id: number };
-  /** Call it at the end of `load`, and run what it gives first in the publishing step. */
-  stage(): Promise<Publish>;
-}
-
-export async function openPropertyIntake(run: ImportRun): Promise<PropertyIntake> {
-  const directory = await loadRegionDirectory(run.services);
-  const finder = await loadPropertyFinder(run.services);
-  const unknown = new Map<Description, { id: number }>();
-  return {
-    findOrAdd(property) {
-      const known = finder.find(property);
-      if (known) return known;
-      const pending = { id: 0 };
-      unknown.set(toDescription('mention', property, directory.dongOrRefuse(property.region)), pending);
-      return pending;
-    },
-    async stage() {
-      if (unknown.size === 0) return async () => [];
-      const { entered, publish } = await enterComplexes(run, [...unknown.keys()]);
-      for (const [description, pending] of unknown) pending.id = entered.get(description)!.propertyId;
-      return publish;
-    },
-  };
-}

@@ -1,8 +1,10 @@
 import type { PgTable } from 'drizzle-orm/pg-core';
+import { groupDigits } from '@apt/contract/money';
 import type { DataTopic } from '@apt/contract/vocabulary';
 import type { Change } from '../../domain/changes';
 import { Refusal, refusedFile } from '../../domain/refusal';
 import type { Db } from '../../infrastructure/database/database';
+import { FILE_LIMITS } from '../../infrastructure/files/limits';
 import { upsertRecords, type KeyedRecords } from '../../repository/imports/keyedRecords';
 import type { ImportTally } from '../../repository/schema/imports';
 import type { Services } from '../services';
@@ -33,7 +35,8 @@ export class ImportRun {
   ) {}
 
   reject(line: number, message: string): void {
-    this.tally.rejected++;
+    if (++this.tally.rejected > FILE_LIMITS.badRows)
+      throw this.refusal(`Over ${groupDigits(FILE_LIMITS.badRows)} rows could not be read`);
     if (this.tally.reasons.length >= REASONS_KEPT) return;
     // The message quotes the file, and PostgreSQL's JSON holds neither NUL nor half a surrogate pair.
     this.tally.reasons.push({
@@ -55,9 +58,12 @@ export class ImportRun {
 
   /** A file whose every row is bad is the wrong file. */
   refuseIfNoneOf(accepted: number): void {
-    const [first] = this.tally.reasons;
-    if (accepted === 0 && first)
-      throw refusedFile(`No row could be read. Line ${first.line}: ${first.message}`);
+    if (accepted === 0 && this.tally.rejected > 0) throw this.refusal('No row could be read');
+  }
+
+  private refusal(cause: string): Refusal {
+    const { line, message } = this.tally.reasons[0]!;
+    return refusedFile(`${cause}. Line ${line}: ${message}`);
   }
 
   /** Adds or updates keyed rows so that they are counted and can be undone. */

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { cleanCell } from '../../domain/cells';
 import { parseOrRefuse, refusedFile } from '../../domain/refusal';
 import { findHeader, type Headings } from '../../infrastructure/files/header';
+import { FILE_LIMITS } from '../../infrastructure/files/limits';
 import type { Source } from '../../infrastructure/files/source';
 import type { ImportRun } from './importRun';
 
@@ -52,7 +53,7 @@ export function tableLayout<Schema extends z.ZodObject<Record<string, z.ZodType>
 
       const records = [];
       let position = 0;
-      for await (const batch of source.rows()) {
+      for await (const batch of source.rows(FILE_LIMITS.otherLines)) {
         for (const { line, cells } of batch) {
           if (position++ <= index || !cells.some(cleanCell)) continue;
           records.push(...run.attempt(line, () => toRecord(parseRow(cells), line)));

@@ -12,6 +12,7 @@ import { regionOutlines, regions } from '../../repository/schema/regions';
 import { featureLayout } from '../imports/featureLayout';
 import type { Importer } from '../imports/importer';
 import { tableLayout } from '../imports/tableLayout';
+import { keepFiledRegions, refileProperties } from './refileProperties';
 import { loadRegionDirectory } from './regionDirectory';
 
 const codeTable = tableLayout(
@@ -37,8 +38,13 @@ export const regionCodesImporter: Importer = {
     if (villages > 0)
       run.tally.notes.push(`${groupDigits(villages)} villages (리) count as part of their 읍 or 면.`);
     run.tally.unchanged += villages;
-    return (tx) => run.save(tx, { table: regions, key: ['code'], rows });
+    const refile = await refileProperties(run.services, rows);
+    return async (tx) => [
+      ...(await run.save(tx, { table: regions, key: ['code'], rows })),
+      ...(await refile(tx)),
+    ];
   },
+  undo: ({ db }) => keepFiledRegions(db),
 };
 
 const outlineFeatures = featureLayout(

@@ -1,4 +1,3 @@
-import { propertyType } from '@apt/contract/vocabulary';
 import { max } from 'd3-array';
 import { z } from 'zod';
 import {
@@ -6,7 +5,9 @@ import {
   integerCell,
   latitudeCell,
   longitudeCell,
+  nameCell,
   optional,
+  propertyTypeCell,
   textCell,
 } from '../../../domain/cells';
 import { readRoadAddress } from '../../../domain/complexes/addresses';
@@ -21,6 +22,8 @@ import { toDescription } from '../propertyFinder';
 async function enterAndCount(run: ImportRun, descriptions: Description[]): Promise<Publish> {
   const { entered, publish } = await enterComplexes(run, descriptions);
   for (const { outcome } of entered.values()) run.tally[outcome]++;
+  const repeats = entered.size - new Set([...entered.values()].map(({ propertyId }) => propertyId)).size;
+  if (repeats > 0) run.tally.notes.push(`Rows that name the same complex as another row: ${repeats}`);
   return publish;
 }
 
@@ -28,10 +31,10 @@ const householdsCell = optional(integerCell(0, 100_000)).transform((count) => co
 
 const ownLayout = tableLayout(
   z.object({
-    type: textCell.toLowerCase().pipe(propertyType).default('apartment'),
+    type: propertyTypeCell.default('apartment'),
     region: textCell,
-    lot: optional(textCell),
-    name: optional(textCell),
+    lot: optional(nameCell),
+    name: optional(nameCell),
     roadAddress: optional(textCell),
     aptSeq: optional(textCell),
     yearBuilt: optional(integerCell(1800, 2100)),

@@ -1,6 +1,5 @@
-import { dealKind, propertyType } from '@apt/contract/vocabulary';
 import { z } from 'zod';
-import { monthCell, textCell } from '../../../domain/cells';
+import { choiceCell, dealKindCell, monthCell, propertyTypeCell, textCell } from '../../../domain/cells';
 import type { Change } from '../../../domain/changes';
 import { marketOf } from '../../../domain/deals/book';
 import type { CoverageGap } from '../../../domain/deals/coverage';
@@ -18,11 +17,11 @@ import { applyCoverage, planCoverage } from '../ledger/coverageUpdate';
 const layout = tableLayout(
   z.object({
     regionCode: textCell.regex(/^(\d{2}|\d{5})$/, 'must have 2 or 5 digits'),
-    type: textCell.toLowerCase().pipe(propertyType),
-    kind: textCell.toLowerCase().pipe(dealKind),
+    type: propertyTypeCell,
+    kind: dealKindCell,
     from: monthCell,
     to: monthCell,
-    state: textCell.toLowerCase().pipe(z.enum(['partial', 'missing', 'complete'])),
+    state: choiceCell({ partial: [], missing: [], complete: [] }),
   }),
 );
 

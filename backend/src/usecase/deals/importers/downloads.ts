@@ -16,6 +16,7 @@ import { DealRowReader } from '../../../domain/deals/rowReader';
 import { Testimony } from '../../../domain/deals/testimony';
 import { Refusal, refusedFile } from '../../../domain/refusal';
 import { findHeader } from '../../../infrastructure/files/header';
+import { FILE_LIMITS } from '../../../infrastructure/files/limits';
 import type { Source } from '../../../infrastructure/files/source';
 import type { Importer } from '../../imports/importer';
 import type { ImportRun } from '../../imports/importRun';
@@ -24,7 +25,7 @@ import { enterDeals } from '../ledger/enterDeals';
 
 /** Officetels and apartments share one layout, so a file with no notice lines may be known only by its name. */
 function marketOf(title: string, columns: DealColumns, firstRow: string[], run: ImportRun): Market {
-  const houseType = firstRow[columns.houseType ?? -1] ?? '';
+  const houseType = cleanCell(firstRow[columns.houseType ?? -1]) ?? '';
   const market =
     marketTitled(title) ??
     marketWithColumns(columns) ??
@@ -49,7 +50,7 @@ async function readRows(
     Math.max(...[dealDay, excluUseAr, dealAmount, monthlyRent, floor, buildYear].map((at) => at ?? 0)) + 1;
   const spoiled = new Set<string | undefined>();
   let position = 0;
-  for await (const batch of source.rows()) {
+  for await (const batch of source.rows(FILE_LIMITS.dealLines)) {
     for (const { line, cells } of batch) {
       if (position++ <= headerIndex) continue;
       try {
