@@ -89,7 +89,7 @@ it('has a sound sample of every kind of table and document', async () => {
 
 it.each([...SAMPLES, ['basemap', 'PMTiles\u0003'.padEnd(200, '1,')]])(
   'loads and undoes a damaged file of %s, or refuses it and stores nothing',
-  { timeout: RUNS.numRuns * 10_000 },
+  { timeout: 120_000 + RUNS.numRuns * 2000 },
   (_, sample) =>
     fc.assert(
       fc.asyncProperty(
