@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ToastOutlet } from '@/components/ui';
@@ -23,7 +23,9 @@ export function AppRoot() {
   const dataRestored = useIsDataRestored();
   // A browser swaps a font in when it arrives, and a phone does not.
   const fontsSettled = fontsLoaded || fontError !== null || Platform.OS === 'web';
-  const ready = useIsRestored(usePreferences) && dataRestored && fontsSettled;
+  // A screen may navigate as it mounts, which throws until the router's own first render is done.
+  const routerMounted = useDeferredValue(true, false);
+  const ready = useIsRestored(usePreferences) && dataRestored && fontsSettled && routerMounted;
 
   useEffect(() => {
     if (ready) void SplashScreen.hideAsync();
