@@ -1,6 +1,7 @@
 import type { PropertyType } from '@apt/contract/vocabulary';
 import { max } from 'd3-array';
 import { districtCodeOf } from '../regions/region';
+import { remembered } from '../remembered';
 import { isNumberedLot, readRoadAddress } from './addresses';
 
 /** What a property is recognised by. */
@@ -24,7 +25,8 @@ const spellingOf = (name: string): string =>
     .toLowerCase()
     .replace(/[\s()[\]]/g, '');
 
-export const plainName = (name: string): string => spellingOf(name).replace(/(?<=.)아파트$/, '');
+export const plainName = remembered((name) => spellingOf(name).replace(/(?<=.)아파트$/, ''));
+const roadIn = remembered(readRoadAddress);
 
 /** Both are known, and they are not the same. */
 export const differ = <T>(one: T | null, other: T | null): boolean =>
@@ -39,7 +41,7 @@ export const nameKeyOf = ({ regionCode, name, village, lot }: Described): string
 
 export function siteKeysOf({ regionCode, village, lot, roadAddress }: Described): string[] {
   const keys = lot && isNumberedLot(lot) ? [`${regionCode}/${village}/${lot}`] : [];
-  const road = roadAddress && readRoadAddress(roadAddress);
+  const road = roadAddress && roadIn(roadAddress);
   return road ? [...keys, `${districtCodeOf(regionCode)}/${road}`] : keys;
 }
 

@@ -33,7 +33,7 @@ function joinNamesakes(
       (other) =>
         anyPair(cluster, other, (a, b) => agree(a, b) && canBeNamesakes(a, b)) && !areRivals(cluster, other),
     );
-    const [best, ...equals] = narrow<Cluster>(possible, ...agreementsWith(cluster));
+    const [best, ...equals] = possible.length > 1 ? narrow<Cluster>(possible, ...agreementsWith(cluster)) : possible;
     if (best && equals.length === 0) clusters.join(best, cluster);
     else if (placed.length < MOST_NAMESAKES) placed.push(cluster);
   }

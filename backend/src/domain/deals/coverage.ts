@@ -1,6 +1,7 @@
 import { addDays, addMonths, lastDayOf, monthOf, monthsBetween } from '@apt/contract/dates';
 import type { DealKind, PropertyType } from '@apt/contract/vocabulary';
 import { group, max } from 'd3-array';
+import { remembered } from '../remembered';
 import { kindsOf, typesOf, type Book } from './book';
 import { dayBits, wholeMonth, type Statement } from './statement';
 
@@ -25,7 +26,7 @@ export interface CoverageGap {
 export const FIRST_RENT_MONTH = '2011-01';
 
 /** The parties had 60 days to report a deal until February 2020, and have had 30 since. */
-const reportingEnds = (month: string): string => addDays(lastDayOf(month), month <= '2020-02' ? 60 : 30);
+const reportingEnds = remembered((month) => addDays(lastDayOf(month), month <= '2020-02' ? 60 : 30));
 
 /** An empty answer may be a fault of the source, and vouches for no date. */
 const vouches = ({ days, digest, overrules }: Statement): boolean =>

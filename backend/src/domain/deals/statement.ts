@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { lastDayOf } from '@apt/contract/dates';
 import { descending } from 'd3-array';
+import { remembered } from '../remembered';
 import { bookKey, pageKey, type Book, type Page } from './book';
 
 /** What one import says of one page. The deals of a page follow from its statements alone. */
@@ -18,7 +19,7 @@ export interface Statement extends Page {
 }
 
 export const dayBits = (first: number, last: number): number => 2 ** last - 2 ** (first - 1);
-export const wholeMonth = (month: string): number => dayBits(1, Number(lastDayOf(month).slice(8)));
+export const wholeMonth = remembered((month) => dayBits(1, Number(lastDayOf(month).slice(8))));
 
 export const digestOf = (book: Book, page: Page, rows: string): string =>
   createHash('sha256')

@@ -60,7 +60,8 @@ async function deleteReplaced(db: Db): Promise<void> {
 
 /** Deletes the rows that no reader sees. Call it under the import lock. It can be cut short and run again. */
 export async function tidyLedger(db: Db): Promise<void> {
-  const [state] = await db.select().from(ledger);
+  // A writer that lost the import lock may still be publishing.
+  const [state] = await db.select().from(ledger).for('update');
   if (!state || state.tidy) return;
   await (state.draft === state.published ? deleteReplaced(db) : discardDraft(db, state));
   await db.update(ledger).set({ tidy: true });
