@@ -38,6 +38,24 @@ it('keeps each answer with its question after failed statements', async () => {
   expect(await stored()).toEqual([]);
 });
 
+it('answers thousands of statements sent at once, good and bad, and shows them nothing of an open transaction', async () => {
+  const { db } = server.services;
+  const abandoned = () =>
+    db.transaction((tx) =>
+      tx
+        .insert(notes)
+        .values(note(1, 'unseen'))
+        .then(() => tx.rollback()),
+    );
+  const ask = (turn) =>
+    db.execute(sql`select (${turn}::int + count(*)::int) / ${turn % 2}::int as n from notes`);
+  const turns = Array.from({ length: 12_000 }, (_, turn) => turn);
+  const answers = await Promise.allSettled(turns.map((turn) => (turn % 100 ? ask(turn) : abandoned())));
+  expect(answers.map(({ value }) => value?.rows[0].n)).toEqual(
+    turns.map((turn) => (turn % 2 ? turn : undefined)),
+  );
+});
+
 it('runs a prepared query again after a failure', async () => {
   const { db } = server.services;
   const prepared = db
