@@ -1,5 +1,5 @@
 import { Duplex } from 'node:stream';
-import { Semaphore } from 'async-mutex';
+import { Mutex, Semaphore } from 'async-mutex';
 import type { Remote } from 'comlink';
 import pg from 'pg';
 import { spawnWorker } from '../workers/worker';
@@ -41,14 +41,22 @@ class EngineSocket extends Duplex {
 /** The engine has its next statements at hand, and need not wait for this thread between them. */
 const STATEMENTS_IN_FLIGHT = 16;
 
-/** Single statements share the connection, and a transaction has it alone. */
+/**
+ * Prepared statements, which are the quick and common ones, share the connection. Any other statement and any
+ * transaction waits in a lane of one, so that a reader is behind one long piece of work at most.
+ */
 function sharing(client: pg.Client): Connections {
-  const turns = new Semaphore(STATEMENTS_IN_FLIGHT);
+  const places = new Semaphore(STATEMENTS_IN_FLIGHT);
+  const slowLane = new Mutex();
   return {
-    query: (statement, values) => turns.runExclusive(() => client.query(statement, values)),
+    query(statement, values) {
+      const send = () => places.runExclusive(() => client.query(statement, values));
+      return statement.name ? send() : slowLane.runExclusive(send);
+    },
     async connect() {
-      const [, release] = await turns.acquire(STATEMENTS_IN_FLIGHT);
-      return Object.assign(client, { release });
+      const leaveLane = await slowLane.acquire();
+      const [, freePlaces] = await places.acquire(STATEMENTS_IN_FLIGHT);
+      return Object.assign(client, { release: () => [freePlaces, leaveLane].forEach((free) => free()) });
     },
   };
 }
