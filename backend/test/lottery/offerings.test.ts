@@ -1,4 +1,5 @@
 import { beforeAll, describe, expect, test } from 'vitest';
+import { estimateMarket } from '../../src/domain/lottery/estimate';
 import { undoImport } from '../../src/usecase/imports/undoImport';
 import { complexesCsv, salesCsv } from '../support/dealFiles';
 import { csvOf, loadFiles, seoulFiles } from '../support/loadFiles';
@@ -136,6 +137,15 @@ describe('offerings', () => {
     const { body } = await server.upload(csvOf([notice('cheap'), notice('bad', { applyEnd: '2025-06-01' })]));
     expect(body.reasons).toEqual([{ line: 3, message: 'applyEnd: is before applyStart' }]);
   });
+});
+
+test('one building next door does not set the estimate when there are others a little farther', () => {
+  const neighbour = (distanceM, price) => ({
+    ...{ id: distanceM, name: '', yearBuilt: 2020, distanceM },
+    sales: Array(3).fill({ dealDate: '2025-06-01', areaM2: 84, price }),
+  });
+  const neighbours = [neighbour(300, 50_000), neighbour(1200, 120_000), neighbour(1500, 130_000)];
+  expect(estimateMarket(84, '2025-06-20', neighbours).marketEstimate).toBe(120_000);
 });
 
 describeOnRealData("Seoul's lottery folder", () => {

@@ -28,6 +28,8 @@ const REACHES: Reach[] = [
   WIDEST_REACH,
 ];
 const ENOUGH_SALES = 3;
+/** So that one cheap building, sold off in bulk, does not pass for the market. */
+const ENOUGH_COMPLEXES = 3;
 const AREA_TOLERANCE = 0.15;
 
 export const isWithin = (reach: Reach, noticeDate: string, { distanceM, yearBuilt }: Neighbour): boolean =>
@@ -59,7 +61,7 @@ export function estimateMarket(
       }))
       .filter(({ prices }) => prices.length > 0);
     const dealCount = sum(used, ({ prices }) => prices.length);
-    if (dealCount < ENOUGH_SALES) continue;
+    if (dealCount < ENOUGH_SALES || (used.length < ENOUGH_COMPLEXES && reach !== WIDEST_REACH)) continue;
 
     const complexes = sort(used, ({ distanceM }) => distanceM).map(({ id, name, yearBuilt, prices }) => ({
       id: String(id),
