@@ -1,4 +1,3 @@
-import { propertyType } from '@apt/contract/vocabulary';
 import { z } from 'zod';
 import {
   choiceCell,
@@ -8,6 +7,7 @@ import {
   integerCell,
   nameCell,
   optional,
+  propertyTypeCell,
   rangeCell,
   textCell,
 } from '../cells';
@@ -23,7 +23,7 @@ export type CaseKey = z.output<typeof caseKey>;
 export const keyOfCase = ({ court, caseNo, itemNo }: CaseKey): string => `${court} ${caseNo} ${itemNo}`;
 
 export const caseRow = caseKey.extend({
-  type: textCell.toLowerCase().pipe(propertyType).default('apartment'),
+  type: propertyTypeCell.default('apartment'),
   region: textCell,
   lot: optional(textCell),
   name: optional(nameCell),

@@ -29,9 +29,11 @@ export function BidPanel({ auction }: { auction: Auction }) {
         <Text variant="title" testID="suggested-bid">
           {format.money(suggestedBid)}
         </Text>
-        <Text variant="label" color="secondary">
-          {t('range', { low: format.money(suggestedLow), high: format.money(suggestedHigh) })}
-        </Text>
+        {suggestedLow !== suggestedHigh && (
+          <Text variant="label" color="secondary">
+            {t('range', { low: format.money(suggestedLow), high: format.money(suggestedHigh) })}
+          </Text>
+        )}
       </View>
       {assumedDeposit > 0 && (
         <Notice tone="accent" message={t('lessDeposit', { amount: format.money(assumedDeposit) })} />
