@@ -27,12 +27,21 @@ const newsArticle = z.object({
 });
 export type NewsArticle = z.infer<typeof newsArticle>;
 
+/** Apartment sale prices over the year to `month`. */
+const placeTrend = z.object({
+  month: isoMonth,
+  /** For each of 13 months, the change since the first. Null in a month with no data. */
+  changePcts: z.array(z.number().nullable()),
+});
+export type PlaceTrend = z.infer<typeof placeTrend>;
+
 const newsPlace = z.object({
   code: z.string(),
   name: z.string(),
   nameEn: z.string().nullable(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
+  trend: placeTrend.nullable(),
 });
 export type NewsPlace = z.infer<typeof newsPlace>;
 

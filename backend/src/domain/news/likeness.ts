@@ -3,8 +3,9 @@ import { anyOf } from './anyOf';
 import type { Whereabouts } from './gazetteer';
 
 /** What a headline says, in a form that can be compared with another outlet's. */
-export interface Gist extends Whereabouts {
+export interface Gist extends Omit<Whereabouts, 'rest'> {
   title: string;
+  districts: string[];
   /** Pairs of neighbouring letters, which survive Korean's loose spacing and its particles. */
   pairs: Set<string>;
   /** The numbers that it gives, by unit. */
@@ -79,14 +80,15 @@ export function gistOf(title: string, whereabouts: Whereabouts): Gist {
   const sides = CONTRASTS.map((contrast) =>
     contrast.flatMap((side, index) => (side.test(text) ? [index] : [])),
   );
-  return { ...whereabouts, title, pairs, figures, sides };
+  const { regionCodes, propertyIds, unsettled } = whereabouts;
+  const districts = regionCodes.map((code) => districtCodeOf(code));
+  return { title, regionCodes, districts, propertyIds, unsettled, pairs, figures, sides };
 }
 
 const overlap = <Item>(one: Item[], other: Item[]): boolean => one.some((item) => other.includes(item));
 const differ = <Item>(one: Item[], other: Item[]): boolean =>
   one.length > 0 && other.length > 0 && !overlap(one, other);
 
-const districtsOf = ({ regionCodes }: Gist): string[] => regionCodes.map((code) => districtCodeOf(code));
 const dongsOf = ({ regionCodes }: Gist): string[] => regionCodes.filter((code) => code.length === 10);
 const namesPlace = (gist: Gist): boolean => gist.regionCodes.length + gist.unsettled.length > 0;
 const lacksPlaceOf = (one: Gist, other: Gist): boolean =>
@@ -110,7 +112,7 @@ const compareFigures = (one: Gist, other: Gist): boolean[] =>
 
 export function contradict(one: Gist, other: Gist): boolean {
   return (
-    differ(districtsOf(one), districtsOf(other)) ||
+    differ(one.districts, other.districts) ||
     differ(dongsOf(one), dongsOf(other)) ||
     differ(one.propertyIds, other.propertyIds) ||
     lacksPlaceOf(one, other) ||
@@ -125,6 +127,8 @@ const BONUS = { figure: 0.15, complex: 0.15, district: 0.1, placeInOneOnly: -0.1
 
 /** The share of their wording that two headlines have in common, raised by the facts on which they agree. */
 export function likeness(one: Gist, other: Gist): number {
+  // Most pairs end here, before their words are compared.
+  if (differ(one.districts, other.districts)) return 0;
   const sameComplex = overlap(one.propertyIds, other.propertyIds);
   // One figure about one complex is one event, whatever the wording.
   if (sameComplex && compareFigures(one, other).includes(true)) return 1;
@@ -132,9 +136,7 @@ export function likeness(one: Gist, other: Gist): number {
   let shared = 0;
   for (const pair of one.pairs) if (other.pairs.has(pair)) shared++;
   if (shared < MIN_SHARED_PAIRS) return 0;
-  const sameDistrict = districtsOf(one).some(
-    (code) => code.length === 5 && districtsOf(other).includes(code),
-  );
+  const sameDistrict = one.districts.some((code) => code.length === 5 && other.districts.includes(code));
   return (
     shared / Math.sqrt(one.pairs.size * other.pairs.size) +
     BONUS.figure * compareFigures(one, other).filter(Boolean).length +

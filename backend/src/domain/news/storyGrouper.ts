@@ -1,10 +1,10 @@
 import { DAY_MS } from '@apt/contract/dates';
-import { range, sort } from 'd3-array';
+import { range } from 'd3-array';
 import type { Gazetteer } from './gazetteer';
 import { contradict, gistOf, likeness, type Gist } from './likeness';
 
 /** Well under a week, so that one weekly report never meets the next. */
-export const STORY_SPAN_DAYS = 2;
+const STORY_SPAN_DAYS = 2;
 const SAME_EVENT_LIKENESS = 0.5;
 /** Far above what a day really brings. It keeps a file of undated items from being compared pair by pair. */
 const STORIES_COMPARED_A_DAY = 300;
@@ -48,18 +48,16 @@ export class StoryGrouper {
       source !== report.source &&
       Math.abs(publishedAt.getTime() - report.publishedAt.getTime()) <= STORY_SPAN_DAYS * DAY_MS;
 
-    const alike = daysAround(report)
-      .flatMap((day) => this.storiesByDay.get(day)?.slice(-STORIES_COMPARED_A_DAY) ?? [])
-      .filter(({ reports }) => reports.every(isOpen))
-      .map((story) => ({
-        story,
-        score: Math.max(...story.reports.map((other) => likeness(gist, this.gistOf(other)))),
-      }))
-      .filter(({ score }) => score >= SAME_EVENT_LIKENESS);
-    const best = sort(alike, ({ score }) => -score).find(
-      ({ story }) => !story.reports.some((other) => contradict(gist, this.gistOf(other))),
-    );
-    return this.file(entry, best?.story.id ?? report.id);
+    let best: { id: number; score: number } | undefined;
+    for (const day of daysAround(report)) {
+      for (const { id, reports } of this.storiesByDay.get(day)?.slice(-STORIES_COMPARED_A_DAY) ?? []) {
+        const score = reports.reduce((most, other) => Math.max(most, likeness(gist, this.gistOf(other))), 0);
+        if (score < SAME_EVENT_LIKENESS || (best && score <= best.score)) continue;
+        if (reports.every((other) => isOpen(other) && !contradict(gist, this.gistOf(other))))
+          best = { id, score };
+      }
+    }
+    return this.file(entry, best?.id ?? report.id);
   }
 
   private gistOf(report: Story['reports'][number]): Gist {

@@ -1,126 +1,178 @@
-import { NEWS_TOPICS, type NewsFilter, type NewsTopic } from '@apt/contract/api/news';
-import { districtCodeOf } from '../regions/region';
-import type { Article } from './article';
+import { NEWS_TOPICS, type NewsTopic } from '@apt/contract/api/news';
+import { bisector, range } from 'd3-array';
+import { SearchTexts } from './searchTexts';
 import type { Tags } from './tags';
-
-export interface IndexedArticle extends Tags, Pick<Article, 'title' | 'summary' | 'source' | 'publishedAt'> {
-  id: number;
-  storyId: number;
-  revision: number;
-}
 
 export interface Position {
   time: number;
   id: number;
 }
 
-export interface Entry extends Position, Omit<Tags, 'topics'> {
-  topicBits: number;
+export interface IndexedArticle extends Position, Tags {
+  storyId: number;
+  revision: number;
   source: string;
-  searchText: string;
-  /** Every article of its story, this one included. */
-  story: Entry[];
+  /** What search reads. */
+  text: string;
 }
 
-export type Matcher = (entry: Entry) => boolean;
+export type Setting = Pick<Tags, 'regionCodes' | 'propertyIds'>;
 
-export const topicBitsOf = (topics: NewsTopic[]): number =>
+export interface Entry extends Position, Setting {
+  /** Every article of its story, this one included. */
+  story: { id: number; weight: number }[];
+}
+
+/** An article must meet all that are given. */
+export interface Criteria {
+  anyTopic?: NewsTopic[];
+  source?: string;
+  leastWeight?: number;
+  isInArea?(setting: Setting): boolean;
+  words?: string[];
+}
+
+const NONE = -1;
+
+const topicBitsOf = (topics: NewsTopic[]): number =>
   topics.reduce((bits, topic) => bits | (1 << NEWS_TOPICS.indexOf(topic)), 0);
 
-export const newestFirst = (one: Position, other: Position): number =>
-  other.time - one.time || other.id - one.id;
+/** Numbers what many articles share, so that a filter judges each value only once. */
+class Numbered<Value> {
+  readonly values: Value[] = [];
+  private readonly numbers = new Map<string, number>();
 
-/** Korean spacing varies from writer to writer, so search ignores it. */
-const searchable = (text: string): string => text.toLowerCase().replaceAll(' ', '');
-
-/** A dong also gets the news of its district as a whole. */
-function areaMatcher(regionCodes: string[], propertyIds: number[]): Matcher {
-  const properties = new Set(propertyIds);
-  const verdicts = new Map<string, boolean>();
-  function isWanted(tag: string): boolean {
-    let verdict = verdicts.get(tag);
-    if (verdict === undefined) {
-      verdict = regionCodes.some((code) => tag.startsWith(code) || tag === districtCodeOf(code));
-      verdicts.set(tag, verdict);
-    }
-    return verdict;
+  numberOf(key: string, value: Value): number {
+    if (!this.numbers.has(key)) this.numbers.set(key, this.values.push(value) - 1);
+    return this.numbers.get(key)!;
   }
-  const isWatched = (id: number) => properties.has(id);
-  return (entry) => entry.regionCodes.some(isWanted) || entry.propertyIds.some(isWatched);
 }
 
-export function matcherOf({ topic, source, q, regionCode, propertyId }: NewsFilter): Matcher {
-  const topicBit = topic && topicBitsOf([topic]);
-  const isInArea = (regionCode ?? propertyId) && areaMatcher(regionCode ?? [], propertyId ?? []);
-  const words = q && [...new Set(q.normalize('NFC').split(/\s+/).map(searchable))];
-  return (entry) =>
-    (!topicBit || (entry.topicBits & topicBit) !== 0) &&
-    (!source || entry.source === source) &&
-    (!isInArea || isInArea(entry)) &&
-    (!words || words.every((word) => entry.searchText.includes(word)));
-}
-
-/** What filters and search need of every article, in memory, so that any page and its exact total take one pass. */
+/**
+ * What filters and search need of every article, in memory, so that any page has an exact total.
+ * An article is a row across columns of numbers, which are scanned far faster than objects.
+ */
 export class StoryIndex {
   revision = 0;
   latestId = 0;
-  readonly articlesBySource = new Map<string, number>();
-  private readonly entries: Entry[] = [];
-  private readonly stories = new Map<number, Entry[]>();
-  private isSorted = true;
+  readonly outlets = new Numbered<{ name: string; articles: number }>();
+  private readonly settings = new Numbered<Setting>();
+  private readonly lastRowOfStory = new Map<number, number>();
+  /** Oldest first, so that arrivals move only the end. */
+  private readonly rowsByTime: number[] = [];
+
+  readonly ids: number[] = [];
+  readonly times: number[] = [];
+  private readonly storyIds: number[] = [];
+  /** The row of the story's article that was stored just before. */
+  private readonly earlierRows: number[] = [];
+  private readonly weights: number[] = [];
+  private readonly topicBits: number[] = [];
+  private readonly outletNumbers: number[] = [];
+  private readonly settingNumbers: number[] = [];
+  private readonly texts = new SearchTexts();
 
   /** Takes in new and changed articles, in the order of their revisions. */
   absorb(articles: IndexedArticle[]): void {
     for (const article of articles) {
       if (article.revision <= this.revision) continue;
       this.revision = article.revision;
-      const { id, storyId, source } = article;
-      const story = this.stories.get(storyId) ?? [];
-      const entry: Entry = {
-        id,
-        time: article.publishedAt.getTime(),
-        topicBits: topicBitsOf(article.topics),
-        regionCodes: article.regionCodes,
-        propertyIds: article.propertyIds,
-        weight: article.weight,
-        source,
-        searchText: searchable([article.title, article.summary, source].join('\n')),
-        story,
-      };
-      const known = story.find((other) => other.id === id);
-      if (known) Object.assign(known, entry);
-      else this.add(entry, storyId);
+      const { id, storyId, regionCodes, propertyIds } = article;
+      const row = this.rowsOfStory(storyId).find((other) => this.ids[other] === id) ?? this.addRow(article);
+      this.weights[row] = article.weight;
+      this.topicBits[row] = topicBitsOf(article.topics);
+      this.settingNumbers[row] = this.settings.numberOf(`${regionCodes} ${propertyIds}`, {
+        regionCodes,
+        propertyIds,
+      });
+      this.texts.set(row, article.text);
     }
+    this.sortInNewRows();
   }
 
-  private add(entry: Entry, storyId: number): void {
-    entry.story.push(entry);
-    this.stories.set(storyId, entry.story);
-    this.entries.push(entry);
-    this.isSorted = false;
-    this.latestId = Math.max(this.latestId, entry.id);
-    this.articlesBySource.set(entry.source, (this.articlesBySource.get(entry.source) ?? 0) + 1);
-  }
-
-  private sorted(): Entry[] {
-    if (!this.isSorted) this.entries.sort(newestFirst);
-    this.isSorted = true;
-    return this.entries;
-  }
-
-  get newest(): Entry | undefined {
-    return this.sorted()[0];
+  get newestTime(): number | undefined {
+    return this.times[this.rowsByTime.at(-1) ?? NONE];
   }
 
   /**
-   * The matching stories, newest first. Each is told by the first of its matching articles to have been
-   * stored, so later arrivals never move it, and a cursor neither repeats nor skips it.
+   * The rows of the matching stories, newest first. Each is told by the first of its matching articles to have
+   * been stored, so later arrivals never move it, and a cursor neither repeats nor skips it.
    */
-  select(matches: Matcher): Entry[] {
-    return this.sorted().filter(
-      (entry) =>
-        matches(entry) &&
-        (entry.story.length === 1 || !entry.story.some((other) => other.id < entry.id && matches(other))),
-    );
+  select(criteria: Criteria, storedAfterId = 0): Int32Array {
+    const { rowsByTime, earlierRows, ids } = this;
+    const matches = this.match(criteria);
+    const stories = new Int32Array(rowsByTime.length);
+    let count = 0;
+    for (let at = rowsByTime.length - 1; at >= 0; at--) {
+      const row = rowsByTime[at]!;
+      if (!matches[row] || ids[row]! <= storedAfterId) continue;
+      let earlier = earlierRows[row]!;
+      while (earlier !== NONE && !matches[earlier]) earlier = earlierRows[earlier]!;
+      if (earlier === NONE) stories[count++] = row;
+    }
+    return stories.subarray(0, count);
+  }
+
+  entriesAt(rows: Int32Array): Entry[] {
+    return Array.from(rows, (row) => {
+      const { regionCodes, propertyIds } = this.settings.values[this.settingNumbers[row]!]!;
+      const story = this.rowsOfStory(this.storyIds[row]!).map((each) => ({
+        id: this.ids[each]!,
+        weight: this.weights[each]!,
+      }));
+      return { id: this.ids[row]!, time: this.times[row]!, regionCodes, propertyIds, story };
+    });
+  }
+
+  private match({ anyTopic = [], source, leastWeight = 0, isInArea, words = [] }: Criteria): Uint8Array {
+    const { topicBits, weights, outletNumbers, settingNumbers } = this;
+    const topics = topicBitsOf(anyTopic);
+    const outlets = this.outlets.values.map(({ name }) => !source || name === source);
+    const settings = this.settings.values.map((setting) => isInArea?.(setting) ?? true);
+    const matches = new Uint8Array(weights.length);
+    for (let row = 0; row < matches.length; row++) {
+      const hasTopic = topics === 0 || (topicBits[row]! & topics) !== 0;
+      if (
+        hasTopic &&
+        weights[row]! >= leastWeight &&
+        outlets[outletNumbers[row]!] &&
+        settings[settingNumbers[row]!]
+      )
+        matches[row] = 1;
+    }
+    for (const word of words) this.texts.keepContaining(word, matches);
+    return matches;
+  }
+
+  private rowsOfStory(storyId: number): number[] {
+    const rows = [];
+    for (let row = this.lastRowOfStory.get(storyId) ?? NONE; row !== NONE; row = this.earlierRows[row]!)
+      rows.push(row);
+    return rows;
+  }
+
+  private addRow({ id, time, storyId, source }: IndexedArticle): number {
+    const row = this.ids.push(id) - 1;
+    this.times[row] = time;
+    this.storyIds[row] = storyId;
+    this.latestId = Math.max(this.latestId, id);
+    this.outletNumbers[row] = this.outlets.numberOf(source, { name: source, articles: 0 });
+    this.outlets.values[this.outletNumbers[row]]!.articles++;
+
+    // An edited article is read after those that followed it, so the order is that of the ids.
+    const story = [row, ...this.rowsOfStory(storyId)].sort((one, other) => this.ids[other]! - this.ids[one]!);
+    story.forEach((each, at) => (this.earlierRows[each] = story[at + 1] ?? NONE));
+    this.lastRowOfStory.set(storyId, story[0]!);
+    return row;
+  }
+
+  private sortInNewRows(): void {
+    const { rowsByTime, ids, times } = this;
+    const oldestFirst = (one: number, other: number) =>
+      times[one]! - times[other]! || ids[one]! - ids[other]!;
+    const added = range(rowsByTime.length, ids.length).sort(oldestFirst);
+    if (added.length === 0) return;
+    const moved = rowsByTime.splice(bisector(oldestFirst).left(rowsByTime, added[0]!));
+    for (const row of moved.concat(added).sort(oldestFirst)) rowsByTime.push(row);
   }
 }

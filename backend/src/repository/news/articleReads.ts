@@ -10,13 +10,12 @@ export type StoredArticle = typeof newsArticles.$inferSelect;
 
 const { id, revision, storyId, title, summary, source, publishedAt, linkKey, guidKey } = newsArticles;
 const { topics, regionCodes, propertyIds, weight } = newsArticles;
-const report = { id, storyId, title, source, publishedAt };
 
 /** One array parameter, however many values there are. */
 export const isAnyOf = (column: Column, values: unknown[]): SQL => sql`${column} = any(${sql.param(values)})`;
 
-export const readArticles = (db: Db, ids: number[]): Promise<StoredArticle[]> =>
-  db.select().from(newsArticles).where(isAnyOf(id, ids));
+export const readArticles = async (db: Db, ids: number[]): Promise<StoredArticle[]> =>
+  ids.length === 0 ? [] : db.select().from(newsArticles).where(isAnyOf(id, ids));
 
 export const readLatestArticles = (db: Db, limit: number): Promise<StoredArticle[]> =>
   db.select().from(newsArticles).orderBy(desc(publishedAt)).limit(limit);
@@ -33,7 +32,7 @@ export function findStoredTwins(db: Db, articles: Article[]): Promise<StoredArti
 /** `days` are counted from 1970, in UTC. */
 export const readReportsOn = (db: Db, days: number[]): Promise<(Report & { storyId: number })[]> =>
   db
-    .select(report)
+    .select({ id, storyId, title, source, publishedAt })
     .from(newsArticles)
     .innerJoin(
       sql`unnest(${sql.param(days)}::float8[]) as day`,
@@ -43,7 +42,18 @@ export const readReportsOn = (db: Db, days: number[]): Promise<(Report & { story
 
 export const readRevisedSince = (db: Db, known: number, limit: number): Promise<IndexedArticle[]> =>
   db
-    .select({ ...report, revision, summary, topics, regionCodes, propertyIds, weight })
+    .select({
+      id,
+      storyId,
+      revision,
+      source,
+      weight,
+      topics,
+      regionCodes,
+      propertyIds,
+      time: sql<number>`round(date_part('epoch', ${publishedAt}) * 1000)`,
+      text: sql<string>`concat_ws(e'\\n', ${title}, ${summary}, ${source})`,
+    })
     .from(newsArticles)
     .where(gt(revision, known))
     .orderBy(revision)

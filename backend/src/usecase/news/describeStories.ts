@@ -5,6 +5,7 @@ import { readArticles, type StoredArticle } from '../../repository/news/articleR
 import { readComplexes } from '../../repository/news/subjects';
 import { loadRegionDirectory } from '../regions/regionDirectory';
 import type { Services } from '../services';
+import { loadPlaceTrends } from './placeTrends';
 
 /** The address at which a reader opens an article. */
 export type LinkTo = (article: Pick<StoredArticle, 'id' | 'url'>) => string;
@@ -17,15 +18,15 @@ export const describeArticle = (article: StoredArticle, linkTo: LinkTo): NewsArt
   url: linkTo(article),
 });
 
-/** Whatever has been deleted since it was indexed or tagged is left out. */
-export async function describeStories(
+/** Reads what it takes to describe any of these stories. Whatever has been deleted since it was indexed is left out. */
+export async function storyDescriber(
   services: Services,
   entries: Entry[],
   linkTo: LinkTo,
-): Promise<NewsStory[]> {
-  if (entries.length === 0) return [];
-  const [regions, articles, complexes] = await Promise.all([
+): Promise<(entry: Entry) => NewsStory | []> {
+  const [regions, trends, articles, complexes] = await Promise.all([
     loadRegionDirectory(services),
+    loadPlaceTrends(services),
     readArticles(
       services.db,
       entries.flatMap(({ story }) => story.map(({ id }) => id)),
@@ -38,7 +39,7 @@ export async function describeStories(
   const articlesById = index(articles, ({ id }) => id);
   const complexesById = index(complexes, ({ id }) => id);
 
-  return entries.flatMap((entry) => {
+  return (entry) => {
     const article = articlesById.get(entry.id);
     if (!article) return [];
     const others = entry.story.flatMap(({ id }) => (id === entry.id ? [] : (articlesById.get(id) ?? [])));
@@ -48,11 +49,18 @@ export async function describeStories(
       topics: article.topics,
       places: article.regionCodes
         .flatMap((code) => regions.byCode(code) ?? [])
-        .map(({ code, name, nameEn, lat, lng }) => ({ code, name, nameEn, lat, lng })),
+        .map(({ code, name, nameEn, lat, lng }) => ({
+          code,
+          name,
+          nameEn,
+          lat,
+          lng,
+          trend: trends.get(code) ?? null,
+        })),
       properties: article.propertyIds
         .flatMap((id) => complexesById.get(id) ?? [])
         .map(({ id, name }) => ({ id: String(id), name })),
       others: sort(others, ({ publishedAt }) => publishedAt).map((other) => describeArticle(other, linkTo)),
     };
-  });
+  };
 }

@@ -36,6 +36,7 @@ async function takeFeed(services: Services, feed: Feed, reply: Download): Promis
     await bumpDataVersions(tx, [{ topic: 'news' }]);
   });
   services.versions.recheck();
+  await services.readers?.catchUp();
 }
 
 export const pollNews = (services: Services, stopping: AbortSignal): Promise<void> =>

@@ -1,37 +1,34 @@
 import type { listNews, listNewsMarks, listRelatedNews, NewsMark, NewsPage } from '@apt/contract/api/news';
 import { koreanDate } from '@apt/contract/dates';
 import type { ParsedRequestOf, ResponseOf } from '@apt/contract/endpoint';
-import { slicePage, type Page } from '@apt/contract/paging';
-import { bisector, sort } from 'd3-array';
-import { bearsOn, byNearness, isDecision, mainStoryByMonth, topStories } from '../../domain/news/ranking';
-import { matcherOf, newestFirst } from '../../domain/news/storyIndex';
+import { slicePage, toPage, type Page } from '@apt/contract/paging';
+import { sort } from 'd3-array';
+import { latestStories, mainDecisions, nearestStories } from '../../domain/news/ranking';
 import { found, Refusal } from '../../domain/refusal';
 import { readArticles } from '../../repository/news/articleReads';
 import { readComplexes } from '../../repository/news/subjects';
 import { cachedUntilChanged } from '../figures/cached';
 import type { Services } from '../services';
-import { describeArticle, describeStories, type LinkTo } from './describeStories';
+import { describeArticle, storyDescriber, type LinkTo } from './describeStories';
 import { loadStoryIndex } from './storyIndex';
 
 export async function readNewsPage(
   services: Services,
-  { top, after, limit, cursor, ...filter }: ParsedRequestOf<typeof listNews>['query'],
+  query: ParsedRequestOf<typeof listNews>['query'],
   linkTo: LinkTo,
 ): Promise<NewsPage> {
   const index = await loadStoryIndex(services);
-  const matching = index.select(matcherOf(filter));
-  const stories = after > 0 ? matching.filter(({ id }) => id > after) : matching;
-  const start = cursor ? bisector(newestFirst).right(stories, cursor) : 0;
-  const page = stories.slice(start, start + limit);
-  const last = page.at(-1);
+  const { total, items, hasMore, top } = latestStories(index, query);
+  const describe = await storyDescriber(services, [...items, ...top], linkTo);
+  const last = items.at(-1);
   return {
-    total: stories.length,
-    nextCursor: last && last !== stories.at(-1) ? `${last.time}_${last.id}` : null,
+    total,
+    nextCursor: last && hasMore ? `${last.time}_${last.id}` : null,
     latestId: String(index.latestId),
-    newestAt: index.newest ? new Date(index.newest.time).toISOString() : null,
+    newestAt: index.newestTime ? new Date(index.newestTime).toISOString() : null,
     polled: !services.demo && services.settings.NEWS_FEEDS.length > 0,
-    items: await describeStories(services, page, linkTo),
-    top: await describeStories(services, cursor ? [] : topStories(stories, top), linkTo),
+    items: items.flatMap(describe),
+    top: top.flatMap(describe),
   };
 }
 
@@ -43,14 +40,15 @@ export async function readRelatedNews(
   if (propertyId !== undefined)
     regionCode ??= found((await readComplexes(services.db, [propertyId]))[0], 'property').regionCode;
   if (!regionCode) throw new Refusal('invalid', 'Give a propertyId or a regionCode');
-  const subject = { propertyId, regionCode };
   const index = await loadStoryIndex(services);
-  const page = slicePage(byNearness(index.select(bearsOn(subject)), subject), paging);
-  return { ...page, regionCode, items: await describeStories(services, page.items, linkTo) };
+  const { total, items } = nearestStories(index, regionCode, propertyId, paging.cursor + paging.limit);
+  const stories = items.slice(paging.cursor);
+  const describe = await storyDescriber(services, stories, linkTo);
+  return { ...toPage(stories.flatMap(describe), total, paging), regionCode };
 }
 
 const loadMainDecisions = cachedUntilChanged(['news'], async (services) =>
-  [...mainStoryByMonth((await loadStoryIndex(services)).select(isDecision))].reverse(),
+  mainDecisions(await loadStoryIndex(services)),
 );
 
 export async function readNewsMarks(
@@ -59,8 +57,8 @@ export async function readNewsMarks(
   linkTo: LinkTo,
 ): Promise<Page<NewsMark>> {
   const ids = (await loadMainDecisions(services))
-    .filter(([month]) => month >= (from ?? month) && month <= (to ?? month))
-    .map(([, { id }]) => id);
+    .filter(({ month }) => month >= (from ?? month) && month <= (to ?? month))
+    .map(({ id }) => id);
   const page = slicePage(ids, paging);
   const articles = sort(await readArticles(services.db, page.items), ({ publishedAt }) => publishedAt);
   return {
@@ -73,11 +71,9 @@ export async function readNewsMarks(
   };
 }
 
-export async function readNewsSources(services: Services): Promise<{ name: string; articles: number }[]> {
-  const { articlesBySource } = await loadStoryIndex(services);
-  return sort(
-    articlesBySource,
-    ([, articles]) => -articles,
-    ([name]) => name,
-  ).map(([name, articles]) => ({ name, articles }));
-}
+export const readNewsSources = async (services: Services): Promise<{ name: string; articles: number }[]> =>
+  sort(
+    (await loadStoryIndex(services)).outlets.values,
+    ({ articles }) => -articles,
+    ({ name }) => name,
+  );
