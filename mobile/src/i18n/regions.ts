@@ -7,7 +7,6 @@ export const useRegionText = defineText('regions', {
     country: '전국',
     whole: '{{name}} 전체',
     noData: '거래 자료 없음',
-    yearTo: '{{month}}까지 1년',
     noMatch: '그런 이름의 지역이 없어요',
   },
   en: {
@@ -16,7 +15,6 @@ export const useRegionText = defineText('regions', {
     country: 'All regions',
     whole: 'All of {{name}}',
     noData: 'No deal data',
-    yearTo: 'year to {{month}}',
     noMatch: 'No region has that name',
   },
 });

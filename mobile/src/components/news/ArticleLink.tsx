@@ -1,17 +1,25 @@
 import type { NewsArticle } from '@apt/contract/api/news';
 import { Tap, Text } from '@/components/ui';
 import { useIsRead } from '@/store/news';
-import { Byline } from './Byline';
 import { openArticle } from './openArticle';
+import { useByline } from './useByline';
 
 export function ArticleLink({ article }: { article: NewsArticle }) {
   const read = useIsRead(article);
+  const byline = useByline(article, read);
   return (
-    <Tap label={article.title} onPress={() => openArticle(article)} className="gap-1 py-3">
+    <Tap
+      role="link"
+      label={`${article.title}, ${byline}`}
+      onPress={() => openArticle(article)}
+      className="gap-1 py-3"
+    >
       <Text weight={read ? 'regular' : 'strong'} color={read ? 'secondary' : 'body'}>
         {article.title}
       </Text>
-      <Byline article={article} read={read} />
+      <Text variant="caption" color="secondary">
+        {byline}
+      </Text>
     </Tap>
   );
 }

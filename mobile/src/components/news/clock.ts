@@ -10,14 +10,13 @@ function everyMinute(listener: () => void): () => void {
   return () => clearInterval(timer);
 }
 
-const endOfMinute = (): number => Math.ceil(Date.now() / MINUTE_MS) * MINUTE_MS;
-
-/** The present, rounded up to the minute, so that relative times stay true on a screen that is left open. */
-export const useMinute = (): number => useSyncExternalStore(everyMinute, endOfMinute);
+/** Keeps what is read from the time true on a screen that is left open, and renders only when it changes. */
+export const useClock = <Reading extends string | null>(read: (now: number) => Reading): Reading =>
+  useSyncExternalStore(everyMinute, () => read(Date.now()));
 
 export function describeAge(ageMs: number): string {
   const t = useNewsText.now;
-  if (ageMs < 2 * MINUTE_MS) return t('justNow');
+  if (ageMs < MINUTE_MS) return t('justNow');
   if (ageMs < HOUR_MS) return t('minutesAgo', { count: Math.floor(ageMs / MINUTE_MS) });
   if (ageMs < DAY_MS) return t('hoursAgo', { count: Math.floor(ageMs / HOUR_MS) });
   return t('daysAgo', { count: Math.floor(ageMs / DAY_MS) });

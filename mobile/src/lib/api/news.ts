@@ -9,7 +9,8 @@ import {
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { endpointQuery, KEEP_OFFLINE, pagedQuery } from './queries';
 
-const PAGE = { limit: 30, top: 3 };
+const STORIES_A_PAGE = 30;
+const TOP_STORIES = 3;
 const RELATED_STORIES = 3;
 const NEW_STORY_CHECK_MS = 30_000;
 const NO_MARKS: NewsMark[] = [];
@@ -18,7 +19,7 @@ const NO_MARKS: NewsMark[] = [];
 export function useNewsFeed(filter: NewsFilterInput) {
   const client = useQueryClient();
   const options = {
-    ...pagedQuery(listNews, { query: { ...filter, ...PAGE } }),
+    ...pagedQuery(listNews, { query: { ...filter, limit: STORIES_A_PAGE, top: filter.q ? 0 : TOP_STORIES } }),
     ...(!filter.q && KEEP_OFFLINE),
   };
   const query = useInfiniteQuery({ ...options, refetchOnWindowFocus: false, refetchOnReconnect: false });

@@ -1,9 +1,7 @@
 import type { NewsPage } from '@apt/contract/api/news';
-import { koreanDate } from '@apt/contract/dates';
 import { View } from 'react-native';
-import { describeAge, useMinute } from '@/components/news/clock';
-import { Ghost, GhostBlock, Icon, Notice, Tap, Text } from '@/components/ui';
-import { useFormat } from '@/i18n/format';
+import { describeAge, useClock } from '@/components/news/clock';
+import { Ghost, GhostBlock, Icon, Tap, Text } from '@/components/ui';
 import { useNewsText } from '@/i18n/news';
 import { useIsDemo } from '@/lib/api/system';
 import { floating } from '@/theme/elevation';
@@ -26,18 +24,14 @@ export function GhostStories({ count }: { count: number }) {
 /** Imported articles must not pass for today's news. */
 export function NoFeedNotice({ page: { polled, newestAt } }: { page: NewsPage }) {
   const t = useNewsText();
-  const format = useFormat();
-  const now = useMinute();
-  if (useIsDemo() || polled || !newestAt) return null;
-  const newest = new Date(newestAt);
+  const age = useClock((now) => newestAt && describeAge(now - Date.parse(newestAt)));
+  if (useIsDemo() || polled || !age) return null;
   return (
-    <View className="pt-1">
-      <Notice
-        message={t('notConnectedSince', {
-          age: describeAge(now - newest.getTime()),
-          date: format.date(koreanDate(newest)),
-        })}
-      />
+    <View className="flex-row gap-1 py-1">
+      <Icon name="time-outline" size={15} color="secondary" />
+      <Text variant="caption" color="secondary" className="flex-1">
+        {t('notConnectedSince', { age })}
+      </Text>
     </View>
   );
 }

@@ -29,7 +29,7 @@ export function MyAreas() {
   const { codes } = useFollowedRegions();
   const count = useWatches().data?.items.length ?? 0;
   return (
-    <View className="rounded-card bg-muted px-3 pb-3 pt-1.5">
+    <View className="my-1 rounded-card bg-muted px-3 pb-3 pt-1.5">
       <View className="flex-row flex-wrap gap-x-2">
         {codes.map((code) => (
           <FollowedRegion key={code} code={code} />

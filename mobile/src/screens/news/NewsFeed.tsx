@@ -1,14 +1,15 @@
 import { useIsFocused, useScrollToTop } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { AgeMark, Pending, StateMessage } from '@/components/ui';
 import { useNewsText } from '@/i18n/news';
 import { useNewsFeed, useNewStoryCount } from '@/lib/api/news';
-import { FeedFilters } from './FeedFilters';
+import type { ListHandle } from './endlessListProps';
 import { feedRows } from './feedRows';
 import { CaughtUp, GhostStories, NewStoriesPill, NoFeedNotice } from './FeedStates';
-import { MY_AREAS, NO_CHOICES, useNewsFilter, type ChoicesProps } from './newsChoices';
-import { StoryList, type StoryListRef } from './StoryList';
+import { MyAreas } from './MyAreas';
+import { MY_AREAS, useNewsFilter, type ChoicesProps } from './newsChoices';
+import { StoryList } from './StoryList';
 
 export function NewsFeed({ choices, onChange }: ChoicesProps) {
   const t = useNewsText();
@@ -19,16 +20,17 @@ export function NewsFeed({ choices, onChange }: ChoicesProps) {
   const firstPage = pages?.[0];
   const rows = useMemo(() => feedRows(pages ?? []), [pages]);
   const newStories = useNewStoryCount(filter, firstPage?.latestId, useIsFocused());
+  const canLoadMore = pages && query.hasNextPage && query.fetchStatus === 'idle' && !query.isError;
 
-  const list = useRef<StoryListRef>(null);
+  const list = useRef<ListHandle>(null);
   const filterKey = JSON.stringify(filter);
   useScrollToTop(list);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
+  useEffect(() => void list.current?.scrollToTop(), [filterKey]);
 
   const [refreshing, setRefreshing] = useState(false);
   async function showLatest() {
     setRefreshing(true);
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    list.current?.scrollToTop();
     await refresh();
     setRefreshing(false);
   }
@@ -36,11 +38,13 @@ export function NewsFeed({ choices, onChange }: ChoicesProps) {
   function emptyState() {
     if (followsNothing) return <StateMessage icon="star-outline" message={t('noAreas')} />;
     if (!firstPage) return <Pending query={query} ghost={<GhostStories count={5} />} />;
+    // The words of a search stay while there is anything else to clear.
+    const widened = (choices.topic ?? choices.area ?? choices.source) ? { typed: choices.typed } : {};
     return firstPage.newestAt ? (
       <StateMessage
         icon="search-outline"
         message={t('noMatch')}
-        action={{ label: t('clearFilters'), onPress: () => onChange(NO_CHOICES) }}
+        action={{ label: t('clearFilters'), onPress: () => onChange(widened) }}
       />
     ) : (
       <StateMessage
@@ -58,7 +62,7 @@ export function NewsFeed({ choices, onChange }: ChoicesProps) {
         data={rows}
         ListHeaderComponent={
           <>
-            <FeedFilters choices={choices} onChange={onChange} />
+            {choices.area === MY_AREAS && <MyAreas />}
             {firstPage && <NoFeedNotice page={firstPage} />}
             <AgeMark updatedAt={query.dataUpdatedAt} />
           </>
@@ -66,17 +70,14 @@ export function NewsFeed({ choices, onChange }: ChoicesProps) {
         ListEmptyComponent={emptyState()}
         ListFooterComponent={
           rows.length === 0 ? null : query.hasNextPage ? (
-            <Pending query={query} ghost={<GhostStories count={1} />} />
+            <Pending query={query} ghost={query.isFetching && <GhostStories count={1} />} />
           ) : (
             <CaughtUp />
           )
         }
-        onEndReached={() => pages && query.hasNextPage && !query.isFetching && query.fetchNextPage()}
-        onEndReachedThreshold={2}
+        onEndReached={() => canLoadMore && query.fetchNextPage()}
         onRefresh={showLatest}
         refreshing={refreshing && !query.isPaused}
-        // The web takes any scroll for a drag, and the list scrolls to its top as the reader types.
-        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       />
       <NewStoriesPill count={refreshing ? 0 : newStories} onPress={showLatest} />
     </View>

@@ -1,23 +1,25 @@
-import { NEWS_TOPICS } from '@apt/contract/api/news';
 import { regionCode } from '@apt/contract/fields';
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { DevelopmentList } from '@/components/development/DevelopmentList';
-import { Page, PillChoice, RoundButton, Tap, Text } from '@/components/ui';
-import { useCommonText } from '@/i18n/common';
+import { Page, QueryBox, RoundButton, Tap, Text } from '@/components/ui';
 import { useNewsText } from '@/i18n/news';
-import { NO_CHOICES } from './newsChoices';
+import { FeedFilters } from './FeedFilters';
+import type { NewsChoices } from './newsChoices';
 import { NewsFeed } from './NewsFeed';
 
 const SEGMENTS = ['news', 'development'] as const;
 type Segment = (typeof SEGMENTS)[number];
 
+const ROOM_FOR_BOTH_TITLES = 360;
+
 /** The page's title doubles as its switch, which leaves more of the screen for reading. */
 function SegmentTitles({ value, onChange }: { value: Segment; onChange(segment: Segment): void }) {
   const t = useNewsText();
+  const isNarrow = useWindowDimensions().width < ROOM_FOR_BOTH_TITLES;
   return (
-    <View role="tablist" aria-label={t('segments')} className="flex-row flex-wrap items-baseline gap-x-4">
+    <View role="tablist" aria-label={t('segments')} className="flex-row flex-wrap items-baseline gap-x-3">
       {SEGMENTS.map((segment) => (
         <Tap
           key={segment}
@@ -28,7 +30,8 @@ function SegmentTitles({ value, onChange }: { value: Segment; onChange(segment: 
           className="min-h-11 min-w-11 max-w-full justify-center"
         >
           <Text
-            variant={segment === value ? 'title' : 'section'}
+            variant={segment === value ? 'title' : isNarrow ? 'label' : 'section'}
+            weight="heavy"
             color={segment === value ? 'body' : 'secondary'}
           >
             {t(segment)}
@@ -41,9 +44,8 @@ function SegmentTitles({ value, onChange }: { value: Segment; onChange(segment: 
 
 export function NewsScreen() {
   const t = useNewsText();
-  const common = useCommonText();
   const [segment, setSegment] = useState<Segment>('news');
-  const [choices, setChoices] = useState(NO_CHOICES);
+  const [choices, setChoices] = useState<NewsChoices>({});
   const covered = segment !== 'news';
 
   const navigation = useNavigation<{ setParams(params: object): void }>();
@@ -51,38 +53,37 @@ export function NewsScreen() {
   useEffect(() => {
     if (!linkedRegion) return;
     setSegment('news');
-    setChoices({ ...NO_CHOICES, area: linkedRegion });
+    setChoices({ area: linkedRegion });
     // Used up, so that the same link works again later.
     navigation.setParams({ region: undefined });
   }, [linkedRegion, navigation]);
 
+  const search = (typed?: string) => setChoices({ ...choices, typed });
+  const header =
+    choices.typed === undefined
+      ? {
+          title: <SegmentTitles value={segment} onChange={setSegment} />,
+          actions: !covered && (
+            <>
+              <RoundButton
+                icon="bookmarks-outline"
+                label={t('saved')}
+                onPress={() => router.push('/news/saved')}
+              />
+              <RoundButton icon="search-outline" label={t('search')} onPress={() => search('')} />
+            </>
+          ),
+        }
+      : {
+          title: <QueryBox autoFocus label={t('search')} value={choices.typed} onChangeText={search} />,
+          actions: <RoundButton icon="close" label={t('endSearch')} onPress={() => search()} />,
+        };
+
   return (
-    <Page
-      scroll={false}
-      title={<SegmentTitles value={segment} onChange={setSegment} />}
-      actions={
-        !covered && (
-          <RoundButton
-            icon="bookmarks-outline"
-            label={t('saved')}
-            onPress={() => router.push('/news/saved')}
-          />
-        )
-      }
-    >
+    <Page scroll={false} {...header}>
       {/* The feed stays mounted under the other segment, and so keeps its position. */}
       <View aria-hidden={covered} {...{ inert: covered }} className="flex-1">
-        <View className="px-5">
-          <PillChoice
-            label={t('topic')}
-            options={[
-              { value: undefined, label: common('all') },
-              ...NEWS_TOPICS.map((value) => ({ value, label: t(value) })),
-            ]}
-            value={choices.topic}
-            onChange={(topic) => setChoices({ ...choices, topic })}
-          />
-        </View>
+        <FeedFilters choices={choices} onChange={setChoices} />
         <NewsFeed choices={choices} onChange={setChoices} />
       </View>
       {covered && (

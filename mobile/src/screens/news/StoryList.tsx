@@ -1,20 +1,19 @@
 import { addDays, koreanDate } from '@apt/contract/dates';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, type ComponentProps } from 'react';
-import { useMinute } from '@/components/news/clock';
+import { useCallback } from 'react';
+import { useClock } from '@/components/news/clock';
 import { Text, useBottomClearance } from '@/components/ui';
 import { useFormat } from '@/i18n/format';
 import { useNewsText } from '@/i18n/news';
+import { EndlessList } from './EndlessList';
+import type { EndlessListProps } from './endlessListProps';
 import type { FeedRow } from './feedRows';
 import { StoryRow } from './StoryRow';
 import { useStorySheet } from './StorySheet';
 
-export type StoryListRef = FlashListRef<FeedRow>;
-
 function Heading({ day }: { day: string | null }) {
   const t = useNewsText();
   const format = useFormat();
-  const today = koreanDate(new Date(useMinute() - 1));
+  const today = useClock((now) => koreanDate(new Date(now)));
   const names = { [today]: t('today'), [addDays(today, -1)]: t('yesterday') };
   return (
     <Text variant="section" role="heading" aria-level={2} className={day ? 'pt-5' : 'pt-2'}>
@@ -23,10 +22,7 @@ function Heading({ day }: { day: string | null }) {
   );
 }
 
-const keyOf = ({ key }: FeedRow) => key;
-const kindOf = ({ kind }: FeedRow) => kind;
-
-export function StoryList(props: Omit<ComponentProps<typeof FlashList<FeedRow>>, 'renderItem'>) {
+export function StoryList(props: Omit<EndlessListProps<FeedRow>, 'testID' | 'renderItem' | 'paddingBottom'>) {
   const { sheet, show } = useStorySheet();
   const renderRow = useCallback(
     ({ item: row }: { item: FeedRow }) =>
@@ -39,16 +35,7 @@ export function StoryList(props: Omit<ComponentProps<typeof FlashList<FeedRow>>,
   );
   return (
     <>
-      <FlashList
-        testID="stories"
-        keyExtractor={keyOf}
-        getItemType={kindOf}
-        renderItem={renderRow}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: useBottomClearance() }}
-        {...props}
-      />
+      <EndlessList testID="stories" renderItem={renderRow} paddingBottom={useBottomClearance()} {...props} />
       {sheet}
     </>
   );

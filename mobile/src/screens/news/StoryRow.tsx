@@ -1,12 +1,13 @@
 import type { NewsStory } from '@apt/contract/api/news';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Byline } from '@/components/news/Byline';
 import { openArticle } from '@/components/news/openArticle';
+import { useByline } from '@/components/news/useByline';
 import { Icon, Tap, Text } from '@/components/ui';
 import { useNewsText } from '@/i18n/news';
 import { useIsRead, useIsSaved } from '@/store/news';
-import { PlaceChip } from './PlaceChip';
+import { pricedPlaceOf } from './feedRows';
+import { PlaceChip } from './PlacePrices';
 import { setSaved } from './storyActions';
 
 interface StoryRowProps {
@@ -16,47 +17,33 @@ interface StoryRowProps {
   onDetails(story: NewsStory): void;
 }
 
+// Made once, so that a row that is reused for another story does not draw them again.
+const ICONS = {
+  save: <Icon name="bookmark-outline" size={18} color="secondary" />,
+  unsave: <Icon name="bookmark" size={18} color="accent" />,
+  details: <Icon name="ellipsis-horizontal" size={18} color="secondary" />,
+};
+const ICON_BUTTON = 'h-11 w-11 items-center justify-center';
+
 export const StoryRow = memo(function StoryRow({ story, leading, onDetails }: StoryRowProps) {
   const t = useNewsText();
   const read = useIsRead(story);
-  const saved = useIsSaved(story);
+  const saving = useIsSaved(story) ? 'unsave' : 'save';
+  const byline = useByline(story, read, story.others.length);
   const [topic] = story.topics;
-  const [place] = story.places;
+  const place = pricedPlaceOf(story);
   return (
-    <View
-      className={
-        leading
-          ? 'mb-1 mt-2 rounded-floating bg-accent-tint px-4 pb-4 pt-1'
-          : 'border-b border-hairline pb-4 pt-0.5'
-      }
-    >
-      <View className="-mr-3 flex-row items-center">
-        <Tap
-          label={t('storyOptions', { title: story.title })}
-          onPress={() => onDetails(story)}
-          className="min-h-11 flex-1 flex-row items-center justify-between gap-2 pr-1"
-        >
-          <Byline article={story} read={read} otherSources={story.others.length} kicker={topic && t(topic)} />
-          <Icon name="ellipsis-horizontal" size={18} color="secondary" />
-        </Tap>
-        <Tap
-          label={t(saved ? 'unsave' : 'save')}
-          onPress={() => setSaved(story, !saved)}
-          className="h-11 w-11 items-center justify-center"
-        >
-          <Icon
-            name={saved ? 'bookmark' : 'bookmark-outline'}
-            size={18}
-            color={saved ? 'accent' : 'secondary'}
-          />
-        </Tap>
-      </View>
+    <View className={leading ? 'mt-2 rounded-floating bg-accent-tint px-4' : 'border-b border-hairline'}>
       <Tap
-        label={story.title}
-        accessibilityHint={read ? `${story.source}, ${t('read')}` : story.source}
+        role="link"
+        label={`${story.title}, ${byline}`}
         onPress={() => openArticle(story)}
-        className="-mt-1 min-h-11 gap-1"
+        className="gap-1 py-4"
       >
+        <Text variant="caption" color="secondary" className="pb-1 pr-20">
+          {topic && <Text variant="caption" weight="heavy" color="accentText">{`${t(topic)}  `}</Text>}
+          {byline}
+        </Text>
         <Text
           variant={leading ? 'price' : 'body'}
           weight={leading ? 'heavy' : 'strong'}
@@ -70,6 +57,18 @@ export const StoryRow = memo(function StoryRow({ story, leading, onDetails }: St
           </Text>
         ) : null}
       </Tap>
+      <View className={`absolute top-0.5 flex-row ${leading ? 'right-1' : '-right-3'}`}>
+        <Tap label={t(saving)} onPress={() => setSaved(story, saving === 'save')} className={ICON_BUTTON}>
+          {ICONS[saving]}
+        </Tap>
+        <Tap
+          label={t('storyOptions', { title: story.title })}
+          onPress={() => onDetails(story)}
+          className={ICON_BUTTON}
+        >
+          {ICONS.details}
+        </Tap>
+      </View>
       {place && <PlaceChip place={place} onTint={leading} />}
     </View>
   );

@@ -3,13 +3,13 @@ import { router } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { ArticleLink } from '@/components/news/ArticleLink';
-import { Byline } from '@/components/news/Byline';
 import { openArticle } from '@/components/news/openArticle';
-import { RegionSparkline } from '@/components/regions/RegionSparkline';
+import { useByline } from '@/components/news/useByline';
 import { LinkRow, RoundButton, Section, Sheet, Tag, Text, WideButton } from '@/components/ui';
 import { useFormat } from '@/i18n/format';
 import { useNewsText } from '@/i18n/news';
 import { useIsSaved } from '@/store/news';
+import { YearTrend } from './PlacePrices';
 import { openMap, openStatistics, setSaved, shareArticle } from './storyActions';
 
 /** Closes the sheet, and acts once it is gone: iOS presents nothing else before then. */
@@ -22,7 +22,9 @@ function PlaceRow({ place, leave }: { place: NewsPlace; leave: Leave }) {
     <View className="min-h-14 flex-row items-center gap-2 py-1">
       <View className="flex-1">
         <Text weight="strong">{name}</Text>
-        <RegionSparkline regionCode={place.code} />
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
+          {place.trend && <YearTrend trend={place.trend} />}
+        </View>
       </View>
       <RoundButton
         icon="stats-chart-outline"
@@ -64,7 +66,9 @@ function StoryDetails({ story, leave }: { story: NewsStory; leave: Leave }) {
     <>
       <View className="gap-2">
         <Text variant="price">{title}</Text>
-        <Byline article={story} />
+        <Text variant="caption" color="secondary">
+          {useByline(story)}
+        </Text>
         {summary ? <Text color="secondary">{summary}</Text> : null}
         <View className="flex-row flex-wrap gap-1.5">
           {topics.map((topic) => (

@@ -1,14 +1,17 @@
-import type { NewsPage, NewsStory } from '@apt/contract/api/news';
+import type { NewsPage, NewsPlace, NewsStory } from '@apt/contract/api/news';
 import { koreanDate } from '@apt/contract/dates';
 
 export type FeedRow =
   | { key: string; kind: 'heading'; /** Null above the top stories. */ day: string | null }
   | { key: string; kind: 'leading' | 'story' | 'placeStory'; story: NewsStory };
 
+export const pricedPlaceOf = ({ places }: NewsStory): NewsPlace | undefined =>
+  places.find(({ trend }) => trend);
+
 /** Rows of one kind have one shape, so the list can reuse them as they are. */
 export const storyRow = (story: NewsStory): FeedRow => ({
   key: story.id,
-  kind: story.places.length > 0 ? 'placeStory' : 'story',
+  kind: pricedPlaceOf(story) ? 'placeStory' : 'story',
   story,
 });
 

@@ -4,7 +4,8 @@ import { useWatches } from '@/lib/api/watches';
 import { useFollowedRegions } from '@/store/news';
 
 export interface NewsChoices {
-  typed: string;
+  /** Present while the search box is open. */
+  typed?: string;
   topic?: NewsTopic;
   source?: string;
   /** One region's code, or the reader's own areas. */
@@ -12,7 +13,6 @@ export interface NewsChoices {
 }
 
 export const MY_AREAS = 'mine';
-export const NO_CHOICES: NewsChoices = { typed: '' };
 
 export interface ChoicesProps {
   choices: NewsChoices;
@@ -21,7 +21,7 @@ export interface ChoicesProps {
 
 const asList = (values: string[]): string | undefined => [...new Set(values)].sort().join() || undefined;
 
-export function useNewsFilter({ typed, topic, source, area }: NewsChoices): NewsFilterInput {
+export function useNewsFilter({ typed = '', topic, source, area }: NewsChoices): NewsFilterInput {
   const q = useSettled(typed.trim());
   const { codes } = useFollowedRegions();
   const watches = useWatches().data?.items ?? [];
