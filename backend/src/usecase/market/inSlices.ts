@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Steps } from '../../domain/market/steps';
 
-const SLICE_MS = 8;
+const SLICE_MS = 2;
 
 /** Runs long work on this thread, and lets waiting requests through between slices of it. */
 export async function inSlices<Result>(steps: Steps<Result>): Promise<Result> {
