@@ -10,11 +10,13 @@ import { listDataFiles, type DataFile } from '../../infrastructure/files/dataFol
 import { fromWorkingFolder, readSettings } from '../../infrastructure/settings';
 import { refreshFigures } from '../../usecase/figures/refreshFigures';
 import { trainForecasts } from '../../usecase/forecast/training';
-import { importFile } from '../../usecase/imports/runImport';
+import { importsInTurn } from '../../usecase/imports/importsInTurn';
 import { onRealDatabase } from './runningServer';
 
+type Load = () => Promise<ImportSummary>;
+
 interface ImportTarget {
-  load(file: DataFile, onRead: (bytes: number) => void): Promise<ImportSummary>;
+  loadsOf(files: (DataFile & { onRead(bytes: number): void })[]): AsyncIterable<Load> | Load[];
   refresh(): Promise<void>;
 }
 
@@ -41,13 +43,14 @@ async function importAll(files: DataFile[], target: ImportTarget): Promise<void>
   const totalBytes = sum(files, ({ bytes }) => bytes);
   const summaries: ImportSummary[] = [];
   let doneBytes = 0;
-  for (const [index, file] of files.entries()) {
-    const position = `[${index + 1}/${files.length}]`;
+  let count = 0;
+  const onRead = (bytes: number) => bar.update(doneBytes + bytes);
+  for await (const load of target.loadsOf(files.map((file) => ({ ...file, onRead })))) {
+    const file = files[count++]!;
+    const position = `[${count}/${files.length}]`;
     bar.start(totalBytes, doneBytes, { name: file.name });
     try {
-      const summary = await target
-        .load(file, (bytes) => bar.update(doneBytes + bytes))
-        .finally(() => bar.stop());
+      const summary = await load().finally(() => bar.stop());
       summaries.push(summary);
       printSummary(position, summary);
     } catch (error) {
@@ -69,13 +72,21 @@ export async function importCommand(paths: string[], { asOf }: { asOf?: string }
   await onRealDatabase(readSettings(), {
     directly: (services) =>
       importAll(files, {
-        load: (file, onRead) => importFile(services, { ...file, asOf, onRead }),
+        loadsOf: (all) =>
+          importsInTurn(
+            services,
+            all.map((file) => ({ ...file, asOf })),
+          ),
         refresh: () => refreshFigures(services).then(() => trainForecasts(services)),
       }),
     throughServer: (call) =>
       importAll(files, {
-        load: ({ path, name, topic }) =>
-          call(uploadImport, { query: { name, topic, asOf, refresh: false } }, createReadStream(path)),
+        loadsOf: (all) =>
+          all.map(
+            ({ path, name, topic }) =>
+              () =>
+                call(uploadImport, { query: { name, topic, asOf, refresh: false } }, createReadStream(path)),
+          ),
         refresh: () => call(runRefresh, {}).then(() => call(runTraining, {})),
       }),
   });

@@ -37,6 +37,11 @@ export class ReportedBook {
   }
 }
 
+export type HeardBook = Pick<ReportedBook, 'book' | 'descriptions' | 'pages'>;
+
+/** A finished testimony as plain data, which can pass between threads. */
+export type Heard = Pick<Testimony, 'books' | 'rowCount' | 'latestDate'>;
+
 /** All that one import says, gathered as it is read. */
 export class Testimony {
   rowCount = 0;
@@ -44,8 +49,8 @@ export class Testimony {
   latestDate = '';
   private readonly byKey = new Map<string, ReportedBook>();
 
-  get books(): ReportedBook[] {
-    return [...this.byKey.values()];
+  get books(): HeardBook[] {
+    return [...this.byKey.values()].map(({ book, descriptions, pages }) => ({ book, descriptions, pages }));
   }
 
   on(book: Book): ReportedBook {

@@ -45,7 +45,7 @@ export class RegionDirectory {
   private readonly bySpelling: Map<string, { region: Region }[]>;
   private readonly recentAddresses = new LRUCache<string, Address>({ max: 10_000 });
 
-  constructor(regions: Region[]) {
+  constructor(readonly regions: Region[]) {
     this.all = regions.filter(({ retired }) => !retired);
     this.stored = new Map(regions.map((region) => [region.code, region]));
     this.byParent = group(this.all, ({ code }) => parentCodeOf(code));

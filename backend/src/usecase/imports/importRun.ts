@@ -1,29 +1,13 @@
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { groupDigits } from '@apt/contract/money';
 import type { DataTopic } from '@apt/contract/vocabulary';
 import type { Change } from '../../domain/changes';
-import { Refusal, refusedFile } from '../../domain/refusal';
 import type { Db } from '../../infrastructure/database/database';
-import { FILE_LIMITS } from '../../infrastructure/files/limits';
 import { upsertRecords, type KeyedRecords } from '../../repository/imports/keyedRecords';
-import type { ImportTally } from '../../repository/schema/imports';
 import type { Services } from '../services';
-
-const REASONS_KEPT = 100;
-const REASON_LENGTH = 300;
+import { RowCounter } from './rowCounter';
 
 /** One import while it runs. */
-export class ImportRun {
-  readonly tally: ImportTally = {
-    added: 0,
-    updated: 0,
-    unchanged: 0,
-    withdrawn: 0,
-    rejected: 0,
-    reasons: [],
-    notes: [],
-  };
-
+export class ImportRun extends RowCounter {
   constructor(
     readonly services: Services,
     readonly id: number,
@@ -32,38 +16,8 @@ export class ImportRun {
     readonly topic: DataTopic,
     /** Given by the operator. An importer that works it out from the file sets it. */
     public asOf: string | null,
-  ) {}
-
-  reject(line: number, message: string): void {
-    if (++this.tally.rejected > FILE_LIMITS.badRows)
-      throw this.refusal(`Over ${groupDigits(FILE_LIMITS.badRows)} rows could not be read`);
-    if (this.tally.reasons.length >= REASONS_KEPT) return;
-    // The message quotes the file, and PostgreSQL's JSON holds neither NUL nor half a surrogate pair.
-    this.tally.reasons.push({
-      line,
-      message: message.slice(0, REASON_LENGTH).replace(/[\p{Cc}\p{Cs}]/gu, ' '),
-    });
-  }
-
-  /** Gives the row's record, or none if reading it throws a `Refusal`, which rejects the row. */
-  attempt<Item>(line: number, read: () => Item): Item[] {
-    try {
-      return [read()];
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      this.reject(line, error.message);
-      return [];
-    }
-  }
-
-  /** A file whose every row is bad is the wrong file. */
-  refuseIfNoneOf(accepted: number): void {
-    if (accepted === 0 && this.tally.rejected > 0) throw this.refusal('No row could be read');
-  }
-
-  private refusal(cause: string): Refusal {
-    const { line, message } = this.tally.reasons[0]!;
-    return refusedFile(`${cause}. Line ${line}: ${message}`);
+  ) {
+    super();
   }
 
   /** Adds or updates keyed rows so that they are counted and can be undone. */

@@ -18,7 +18,7 @@ export interface Importer {
   load(source: Source, run: ImportRun): Promise<Publish>;
   /** Takes back whatever was not written with `run.save`. */
   undo?(services: Services, importId: number): Promise<Publish>;
-  /** Removes what `load` had written when it failed or was killed. */
+  /** Removes what `load` had written outside the ledger when it failed or was killed. */
   discard?(services: Services, importId: number): Promise<void>;
 }
 

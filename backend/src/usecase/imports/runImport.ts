@@ -3,6 +3,7 @@ import { greatest } from 'd3-array';
 import type { DataTopic } from '@apt/contract/vocabulary';
 import { refusedFile } from '../../domain/refusal';
 import { openSource, type Source } from '../../infrastructure/files/source';
+import { tidyLedger } from '../../repository/deals/revisions';
 import {
   beginImport,
   deleteUnfinishedImport,
@@ -36,6 +37,7 @@ export async function discardUnfinishedImports(services: Services): Promise<void
     await importersOf(services)
       .find((importer) => importer.kind === kind)
       ?.discard?.(services, id);
+    await tidyLedger(services.db);
     await deleteUnfinishedImport(services.db, id);
   }
 }
@@ -73,7 +75,7 @@ export function runImport(
   });
 }
 
-function chooseImporter(services: Services, source: Source, topic?: DataTopic): Importer {
+export function chooseImporter(services: Services, source: Source, topic?: DataTopic): Importer {
   const candidates = importersOf(services).filter((importer) => !topic || importer.topic === topic);
   const best = greatest(candidates, (importer) => importer.fit(source));
   if (best && best.fit(source) > 0) return best;

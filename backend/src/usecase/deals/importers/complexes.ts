@@ -87,7 +87,10 @@ export const seoulComplexesImporter: Importer = {
   async load(source, run) {
     const directory = await loadRegionDirectory(run.services);
     const rows = await seoulLayout.read(source, run, (row) => {
-      const region = `서울특별시 ${row['주소(시군구)']} ${row['주소(읍면동)']}`;
+      const written = `서울특별시 ${row['주소(시군구)']} ${row['주소(읍면동)']}`;
+      // A few offices wrote their administrative dong, such as 개봉3동.
+      const region =
+        directory.fromAddress(written)?.level === 'dong' ? written : written.replace(/\d+동$/, '동');
       const complex = {
         type: row['k-단지분류(아파트,주상복합등등)']?.includes('연립')
           ? ('villa' as const)

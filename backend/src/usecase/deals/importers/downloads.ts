@@ -1,74 +1,15 @@
 import { koreanDate } from '@apt/contract/dates';
-import { cleanCell } from '../../../domain/cells';
-import type { Market } from '../../../domain/deals/book';
-import {
-  DEAL_HEADINGS,
-  marketTitled,
-  marketWithColumns,
-  missingHeadings,
-  tradeWithColumns,
-  UNSUPPORTED_TITLE,
-  type DealColumns,
-  type DealLayout,
-} from '../../../domain/deals/layouts';
-import { readNotices, scopeOf, TITLE_NOTICE } from '../../../domain/deals/notices';
-import { DealRowReader } from '../../../domain/deals/rowReader';
-import { Testimony } from '../../../domain/deals/testimony';
-import { Refusal, refusedFile } from '../../../domain/refusal';
+import { DEAL_HEADINGS, missingHeadings } from '../../../domain/deals/layouts';
 import { findHeader } from '../../../infrastructure/files/header';
-import { FILE_LIMITS } from '../../../infrastructure/files/limits';
-import type { Source } from '../../../infrastructure/files/source';
-import type { Importer } from '../../imports/importer';
+import type { Importer, Publish } from '../../imports/importer';
 import type { ImportRun } from '../../imports/importRun';
 import { loadRegionDirectory } from '../../regions/regionDirectory';
 import { enterDeals } from '../ledger/enterDeals';
+import { readDownload, type Download } from './readDownload';
 
-/** Officetels and apartments share one layout, so a file with no notice lines may be known only by its name. */
-function marketOf(title: string, columns: DealColumns, firstRow: string[], run: ImportRun): Market {
-  const houseType = cleanCell(firstRow[columns.houseType ?? -1]) ?? '';
-  const market =
-    marketTitled(title) ??
-    marketWithColumns(columns) ??
-    marketTitled(houseType) ??
-    marketTitled(run.name.normalize('NFC'));
-  if (!market) run.tally.notes.push('The file does not name its property type, and was read as apartments.');
-  return market ?? 'apartment';
-}
-
-/** Reads the rows under the header. Gives the months of the bad ones, with `undefined` where that is not known. */
-async function readRows(
-  source: Source,
-  run: ImportRun,
-  layout: DealLayout,
-  reader: DealRowReader,
-  headerIndex: number,
-) {
-  const { columns, headings } = layout;
-  // Programs may drop a row's empty last cells, but a row that ends before these was cut off.
-  const { dealDay, excluUseAr, dealAmount, monthlyRent, floor, buildYear } = columns;
-  const fewestCells =
-    Math.max(...[dealDay, excluUseAr, dealAmount, monthlyRent, floor, buildYear].map((at) => at ?? 0)) + 1;
-  const spoiled = new Set<string | undefined>();
-  let position = 0;
-  for await (const batch of source.rows(FILE_LIMITS.dealLines)) {
-    for (const { line, cells } of batch) {
-      if (position++ <= headerIndex) continue;
-      try {
-        if (
-          cells.length < fewestCells ||
-          (cells.length > headings.length && cells.slice(headings.length).some(cleanCell))
-        )
-          throw refusedFile(`has ${cells.length} cells under ${headings.length} headings`);
-        reader.add(cells);
-      } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-        if (!cells.some(cleanCell) || cells[dealDay!] === headings[dealDay!]) continue;
-        run.reject(line, error.message);
-        spoiled.add(cells.length === headings.length ? reader.monthOfBadRow(cells) : undefined);
-      }
-    }
-  }
-  return spoiled;
+export function enterDownload(run: ImportRun, { testimony, tally }: Download): Promise<Publish> {
+  Object.assign(run.tally, tally);
+  return enterDeals(run, testimony);
 }
 
 /** The CSV and xlsx files of rt.molit.go.kr. */
@@ -82,44 +23,10 @@ export const downloadsImporter: Importer = {
   },
 
   async load(source, run) {
-    const { index, positions: columns } = findHeader(source.preview, DEAL_HEADINGS);
-    const notices = readNotices(source.preview.slice(0, index));
-    const title = notices.get(TITLE_NOTICE) ?? '';
-    if (UNSUPPORTED_TITLE.test(title))
-      throw refusedFile(`${title} is not one of the property types that are tracked`);
-    const missing = missingHeadings(columns);
-    if (missing.length > 0) throw refusedFile(`The header lacks: ${missing.join(', ')}`);
-
-    const firstRow = source.preview.slice(index + 1).find((cells) => cells.some(cleanCell)) ?? [];
-    const market = marketOf(title, columns, firstRow, run);
-    const layout = { columns, headings: source.preview[index]!, market, trade: tradeWithColumns(columns) };
     const directory = await loadRegionDirectory(run.services);
-    const today = koreanDate(run.services.now());
-    const testimony = new Testimony();
-    const spoiled = await readRows(
-      source,
+    return enterDownload(
       run,
-      layout,
-      new DealRowReader(layout, testimony, directory, today),
-      index,
+      await readDownload(source, run.name, directory, koreanDate(run.services.now())),
     );
-    run.refuseIfNoneOf(testimony.rowCount);
-
-    const scope = scopeOf(notices, directory, today);
-    const covered =
-      scope?.districtCodes.flatMap((districtCode) =>
-        testimony.on({ districtCode, market }).cover(layout.trade, scope.from, scope.to),
-      ) ?? [];
-    // A deal is not withdrawn for being unreadable, nor by a file with no rows at all.
-    const months = new Set<string | undefined>(covered.map(({ month }) => month));
-    const isSound = testimony.rowCount > 0 && [...spoiled].every((month) => months.has(month));
-    for (const page of covered) page.overrules = isSound && !spoiled.has(page.month);
-    if (!scope)
-      run.tally.notes.push(
-        'The file does not state a whole region and period, so its months count as partly covered.',
-      );
-
-    testimony.latestDate ||= scope?.from ?? '';
-    return enterDeals(run, testimony);
   },
 };

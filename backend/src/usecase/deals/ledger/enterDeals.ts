@@ -5,7 +5,7 @@ import { enrol, witness } from '../../../domain/complexes/sighting';
 import { pageKey } from '../../../domain/deals/book';
 import { appearancesIn, replacePositionsWithIds, rowCountOf, type Sheet } from '../../../domain/deals/sheet';
 import { digestOf, voicesOf, type Statement } from '../../../domain/deals/statement';
-import type { ReportedBook, Testimony } from '../../../domain/deals/testimony';
+import type { Heard, HeardBook } from '../../../domain/deals/testimony';
 import { refusedFile } from '../../../domain/refusal';
 import { sheetRow, statementRow } from '../../../repository/deals/statements';
 import type { Publish } from '../../imports/importer';
@@ -37,7 +37,7 @@ async function writeStatements({ revision, book, statements: earlier }: OpenBook
 /** Gives the number of its rows that newer complete imports overrule. */
 async function enterBook(
   revision: Revision,
-  { book, descriptions, pages }: ReportedBook,
+  { book, descriptions, pages }: HeardBook,
   speaker: Speaker,
 ): Promise<number> {
   const before = await openBook(revision, book);
@@ -67,7 +67,7 @@ async function enterBook(
 /** Enters what an import says in the ledger, as of `run.asOf` or else its latest date, and counts what that changes. */
 export async function enterDeals(
   run: ImportRun,
-  testimony: Testimony,
+  testimony: Heard,
   { isSync = false } = {},
 ): Promise<Publish> {
   const { services, tally } = run;
