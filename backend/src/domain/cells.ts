@@ -31,7 +31,7 @@ export function cleanCell(cell: string | undefined): string | undefined {
 /** A comma only ever groups thousands: `84,97` is refused, not read as 8,497. */
 const NUMBER = /^[+-]?(?=\.?\d)(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?(e[+-]?\d\d?)?$/i;
 
-export function readNumber(text: string): number | null {
+function readNumber(text: string): number | null {
   const value = NUMBER.test(text) ? Number(text.replaceAll(',', '')) : NaN;
   return Number.isFinite(value) ? value : null;
 }

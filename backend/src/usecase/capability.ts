@@ -1,5 +1,5 @@
-import type { DealKind } from '@apt/contract/vocabulary';
 import type { Change } from '../domain/changes';
+import type { DealTerms } from '../domain/deals/deal';
 import type { DemoFile, DemoWorld } from '../domain/demo/world';
 import type { Db } from '../infrastructure/database/database';
 import type { Importer } from './imports/importer';
@@ -14,15 +14,9 @@ export interface Job {
 }
 
 /** A deal that raised the live count of its group, so neither a re-sent nor a refiled one. */
-export interface NewDeal {
+export interface NewDeal extends DealTerms {
   id: number;
   propertyId: number;
-  kind: DealKind;
-  dealDate: string;
-  areaM2: number;
-  floor: number | null;
-  price: number;
-  monthlyRent: number | null;
 }
 
 /** A change in the number of homes that are listed now. */

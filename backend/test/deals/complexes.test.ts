@@ -110,6 +110,28 @@ describe('on a lot with several complexes', () => {
   });
 });
 
+it.each(['before', 'after'])(
+  "pins each part of an estate in Seoul's file, loaded %s the deals",
+  async (order) => {
+    const official = `k-아파트명,주소(시군구),주소(읍면동),kapt도로명주소,k-전체세대수,좌표X,좌표Y
+    가람마을아파트,강남구,대치2동,서울특별시 강남구 가람로 12,900,127.06,37.5
+    대치나루,강남구,대치동,서울특별시 강남구 가람로 50,300,127.07,37.6`;
+    const sales = salesCsv([
+      ...['가람마을1단지', '가람마을2단지'].map((name) => ({ name, road: '가람로 12' })),
+      ...['나루', '나루(임대)'].map((name) => ({ name, lot: '5', road: '가람로 50' })),
+    ]);
+    for (const file of order === 'before' ? [official, sales] : [sales, official]) await load(file);
+    const stored = await properties();
+    expect(stored.map(({ name, households, lat }) => [name, households, lat])).toEqual([
+      ['가람마을1단지', null, 37.5],
+      ['가람마을2단지', null, 37.5],
+      ['나루', 300, 37.6],
+      ['나루(임대)', null, 37.6],
+    ]);
+    expect([await load(official), await properties()]).toMatchObject([{ unchanged: 2 }, stored]);
+  },
+);
+
 it('joins unnamed deals by type and lot, and groups masked ones by dong and use', async () => {
   await load(
     complexesCsv(['land', 'office', 'shop'].map((type) => ({ type, name: '', lat: 37.5, lng: 127.06 }))),

@@ -172,6 +172,6 @@ describeOnRealData('the Seoul folder', () => {
   it("joins Seoul's official complex file to the complexes that deals name", async () => {
     const { added, updated, unchanged, rejected } = await loadAll('formats/complexes');
     expect([added + updated + unchanged, rejected]).toEqual([2792, 0]);
-    expect(added).toBeLessThan(2792 * 0.1);
+    expect(added).toBeLessThan(2792 * 0.05);
   });
 });

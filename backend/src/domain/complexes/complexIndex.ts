@@ -18,6 +18,7 @@ const YEARS_BEFORE_A_REBUILD = 20;
 
 const nameInDistrict = ({ regionCode, name }: Described): string =>
   `${districtCodeOf(regionCode)} ${plainName(name)}`;
+const isRentalWing = ({ name }: Described): boolean => name.includes('임대');
 const yearOf = (complex: Described[]): number => max(complex, ({ yearBuilt }) => yearBuilt ?? NaN) ?? NaN;
 
 /** Finds complexes, each given as all its descriptions, for a source that spells them in its own way. */
@@ -53,6 +54,7 @@ export class ComplexIndex<Entry extends Described> {
       namesakes.length > 0 ? namesakes : neighbours,
       (complex) => max(complex, ({ name }) => nameLikeness(name, wanted.name))!,
       ...agreementsWith([wanted]),
+      (complex) => complex.some((entry) => isRentalWing(entry) === isRentalWing(wanted)),
       // What stands on the lot today.
       (complex) => !onSite.some((other) => yearOf(other) - yearOf(complex) >= YEARS_BEFORE_A_REBUILD),
       ([entry]) => entry!.type === 'apartment',

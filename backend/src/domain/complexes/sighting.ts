@@ -5,7 +5,7 @@ import { nameKeyOf, siteKeysOf, type Described } from './likeness';
 
 /** In the order of trust: our complexes file, deals, an official directory, and records of other kinds. */
 export const ORIGINS = ['list', 'deals', 'directory', 'mention'] as const;
-export type Origin = (typeof ORIGINS)[number];
+type Origin = (typeof ORIGINS)[number];
 
 /** One way in which a source describes a property. */
 export interface Description extends Described {

@@ -21,7 +21,7 @@ const eventDateCell = cellOf(
   'a date such as 25.01.31',
 );
 
-export interface ContractDay {
+interface ContractDay {
   day: number;
   isRange?: boolean;
   /** Where the cell holds the whole date. */
