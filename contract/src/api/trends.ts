@@ -14,7 +14,7 @@ export type FloorBand = z.infer<typeof floorBand>;
 const trendMonth = z.object({
   month: isoMonth,
   state: monthState,
-  /** The trend of the sale price or the deposit. Null before the first deal, after the last, and in a gap. */
+  /** The trend of the sale price or the deposit. Null in a gap, and unless between deals at most a year apart. */
   price: z.number().nullable(),
   monthlyRent: z.number().nullable(),
   /** Deals that were not cancelled. */

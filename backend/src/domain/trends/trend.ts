@@ -1,5 +1,6 @@
 import type { DealColumns, FloorBand, Trend } from '@apt/contract/api/trends';
 import { fromMonthNumber } from '@apt/contract/dates';
+import { roundPrice } from '@apt/contract/money';
 import type { DealKind } from '@apt/contract/vocabulary';
 import { bisectRight, groups, max, mean, min, range, rollup } from 'd3-array';
 import { isWholeDeal, setsPriceLevel, type DealsByKind, type LiveDeal } from '../market/deals';
@@ -64,9 +65,7 @@ export function buildTrend(
   const chosen = live[kind].filter(isChosen);
   const struck = cancelled.filter(isChosen);
 
-  // A field can be worth less than one unit a m².
-  const rounded = (amount: number) =>
-    size === 0 && amount < 100 ? Math.round(amount * 100) / 100 : Math.round(amount);
+  const rounded = size === 0 ? roundPrice : Math.round;
   const amountOf = (field: 'price' | 'monthlyRent') => (deal: DrawnDeal) =>
     size === 0 ? deal[field] / deal.areaM2 : deal[field];
   const [priceOf, rentOf] = [amountOf('price'), amountOf('monthlyRent')];

@@ -8,6 +8,8 @@ export interface Observation {
 /** In logs: how far a price usually moves in a month, and the least by which like deals differ. */
 const MONTHLY_MOVE = 0.025;
 const LEAST_SCATTER = 0.03;
+/** In months. Over a longer wait between deals, prices can have risen and fallen unseen. */
+const LONGEST_WAIT = 12;
 const NEIGHBOURS_EACH_SIDE = 3;
 const OUTLIER_DEVIATIONS = 3.5;
 /** The median distance between two draws from a normal distribution, in deviations. */
@@ -57,10 +59,13 @@ function smooth(logs: Observation[], scatter: number): Observation[] {
     step.level +=
       ((steps[index + 1]!.level - step.level) * step.variance) / (step.variance + MONTHLY_MOVE ** 2);
   }
-  return steps.map(({ level }, index) => ({ month: first + index, value: Math.exp(level) }));
+  const longWaits = pairs(byMonth.keys()).filter(([from, to]) => to - from > LONGEST_WAIT);
+  return steps
+    .map(({ level }, index) => ({ month: first + index, value: Math.exp(level) }))
+    .filter(({ month }) => !longWaits.some(([from, to]) => month > from && month < to));
 }
 
-/** A value for each month from the first deal to the last. Deals come oldest first, with no gap in their data. */
+/** A value for each month that deals support. They come oldest first, with no gap in their data. */
 export function trendLine(deals: Observation[]): Observation[] {
   const logs = deals
     .filter(({ value }) => value > 0)
