@@ -22,7 +22,6 @@ const regionStat = z.object({
   leasePrice: z.number().int().nullable(),
   /** Of the sizes that were both let and sold. */
   leaseRatio: z.number().nullable(),
-
   /** Homes listed at the month's end. Null where no partner reports. */
   listingVolume: z.number().int().nullable(),
   dealVolume: z.number().int().nullable(),
@@ -67,9 +66,9 @@ const subRegionStat = regionName.extend({
   pricePerM2: z.number().nullable(),
   leasePrice: z.number().int().nullable(),
   leaseRatio: z.number().nullable(),
-  /** Of the index, over the period. */
+  /** Of the index, over the period. Null unless it spans as much of the period as the parent region's. */
   changePct: z.number().nullable(),
-  /** In the period. */
+  /** In the months of the period for which the parent region has data. */
   dealVolume: z.number().int().nullable(),
   /** At the end of the period. */
   listingVolume: z.number().int().nullable(),

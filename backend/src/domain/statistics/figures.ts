@@ -58,24 +58,27 @@ export function monthFigures(record: RegionRecord, month: number): Omit<RegionSt
     ...figuresOver(record, [month]),
     priceIndex,
     changePct: state === 'provisional' ? null : changePct(indexIn(record, month - 1), priceIndex),
-
     listingVolume: record.listings.get(month) ?? null,
   };
 }
 
+/** A region's figures over the months in which its parent has them, so that it compares with its neighbours. */
 export function periodFigures(
   record: RegionRecord,
+  parent: RegionRecord,
   months: number[],
 ): Omit<SubRegionStat, 'code' | 'name' | 'nameEn'> {
+  const stateOfParent = (month: number) => stateIn(parent.tally, parent.kind, month);
+  const isCovered = (month: number) => stateOfParent(month) !== 'missing';
   const final = months.filter(
-    (month) => indexIn(record, month) !== null && stateIn(record.tally, record.kind, month) !== 'provisional',
+    (month) => indexIn(parent, month) !== null && stateOfParent(month) !== 'provisional',
   );
   const step = Math.ceil(months.length / SPARKLINE_POINTS);
   const listed = months.findLast((month) => record.listings.has(month));
   return {
-    ...figuresOver(record, months.slice(-RECENT_MONTHS)),
+    ...figuresOver(record, months.slice(-RECENT_MONTHS).filter(isCovered)),
     changePct: final.length > 1 ? changePct(indexIn(record, final[0]), indexIn(record, final.at(-1))) : null,
-    dealVolume: figuresOver(record, months).dealVolume,
+    dealVolume: figuresOver(record, months.filter(isCovered)).dealVolume,
     listingVolume: listed === undefined ? null : record.listings.get(listed)!,
     trend: months
       .filter(

@@ -19,8 +19,8 @@ function provinceStates(districts: Tally[], kind: DealKind, months: number[]): M
     const known = members.filter((_, index) => states[index] !== 'missing');
     if (known.length === 0 || sum(known, ({ weight }) => weight) < whole * LEAST_COVERED_SHARE)
       return 'missing';
-    if (known.length < members.length || states.includes('partial')) return 'partial';
-    return states.includes('provisional') ? 'provisional' : 'complete';
+    if (states.includes('provisional')) return 'provisional';
+    return known.length < members.length || states.includes('partial') ? 'partial' : 'complete';
   });
 }
 

@@ -68,18 +68,16 @@ export async function regionStats(services: Services, query: StatsQuery): Promis
 export async function subRegionStats(services: Services, query: StatsQuery): Promise<Page<SubRegionStat>> {
   const { type, kind, last = Infinity } = query;
   const [from, to] = [query.from, query.to].map((month) => (month ? toMonthNumber(month) : undefined));
-  const regions = (await regionsWithin(services, query.regionCode)).filter(({ types }) =>
-    types.includes(type),
-  );
-  const records = await loadRecords(
-    services,
-    regions.map(({ code }) => code),
-    type,
-    kind,
-  );
-  const rows = regions.map(({ code, name, nameEn }, index) => {
-    const record = records[index]!;
-    return { code, name, nameEn, ...periodFigures(record, monthsOf(record, from, to).slice(-last)) };
-  });
+  const { code: parentCode } = await describeRegion(services, query.regionCode);
+  const regions = (await regionsWithin(services, parentCode)).filter(({ types }) => types.includes(type));
+  const codes = [parentCode, ...regions.map(({ code }) => code)];
+  const [parent, ...records] = await loadRecords(services, codes, type, kind);
+  const months = monthsOf(parent!, from, to).slice(-last);
+  const rows = regions.map(({ code, name, nameEn }, index) => ({
+    code,
+    name,
+    nameEn,
+    ...periodFigures(records[index]!, parent!, months),
+  }));
   return slicePage(rows, query);
 }
