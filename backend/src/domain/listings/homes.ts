@@ -1,4 +1,4 @@
-import { group, sort } from 'd3-array';
+import { ascending, flatGroup, sort } from 'd3-array';
 import type { Advert } from './advert';
 
 /** The adverts of one home, cheapest first. */
@@ -16,7 +16,7 @@ export const byAsking = (one: Asking, other: Asking): number =>
 export const advertKey = ({ partner, advertId }: Advert): string => `${partner}:${advertId}`;
 
 const cheapestFirst = (one: Advert, other: Advert): number =>
-  byAsking(one, other) || (advertKey(one) < advertKey(other) ? -1 : 1);
+  byAsking(one, other) || ascending(one.partner, other.partner) || ascending(one.advertId, other.advertId);
 
 export const placeOf = ({ propertyId, kind, size, areaM2, floor }: Advert): string =>
   `${propertyId} ${kind} ${size || areaM2} ${floor}`;
@@ -60,19 +60,22 @@ export const comparablePrice = ({ size, price, areaM2 }: Advert): number =>
 
 /** The count and lowest price of each property, size and kind. */
 export function summariseHomes(adverts: Advert[]) {
-  const cheapestAdverts = groupIntoHomes(adverts).map(([cheapest]) => cheapest);
-  return [
-    ...group(cheapestAdverts, ({ propertyId, size, kind }) => `${propertyId} ${size} ${kind}`).values(),
-  ].map((homes) => {
-    const lowest = (homes[0]!.size === 0 ? sort(homes, comparablePrice) : homes)[0]!;
-    const { propertyId, size, kind, monthlyRent } = lowest;
+  const books = flatGroup(
+    adverts,
+    ({ propertyId }) => propertyId,
+    ({ size }) => size,
+    ({ kind }) => kind,
+  );
+  return books.map(([propertyId, size, kind, own]) => {
+    const homes = groupIntoHomes(own).map(([cheapest]) => cheapest);
+    const lowest = (size === 0 ? sort(homes, comparablePrice) : homes)[0]!;
     return {
       propertyId,
       size,
       kind,
       count: homes.length,
       lowestPrice: Math.round(comparablePrice(lowest)),
-      lowestRent: monthlyRent,
+      lowestRent: lowest.monthlyRent,
     };
   });
 }
