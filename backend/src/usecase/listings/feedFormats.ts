@@ -1,24 +1,13 @@
 import { koreanDate } from '@apt/contract/dates';
-import type { DealKind } from '@apt/contract/vocabulary';
 import { flatGroup } from 'd3-array';
 import { z } from 'zod';
-import { cellOf, dateCell, integerCell, optional, rangeCell, textCell } from '../../domain/cells';
+import { dateCell, dealKindCell, integerCell, optional, rangeCell, textCell } from '../../domain/cells';
 import { cellsOf } from '../../domain/jsonCells';
 import type { Advert } from '../../domain/listings/advert';
 import { parseOrRefuse, refusedFile } from '../../domain/refusal';
 import { readJson, type Source } from '../../infrastructure/files/source';
 import type { ImportRun } from '../imports/importRun';
 import { tableLayout } from '../imports/tableLayout';
-
-const KINDS = new Map<string, DealKind>([
-  ['sale', 'sale'],
-  ['매매', 'sale'],
-  ['lease', 'lease'],
-  ['jeonse', 'lease'],
-  ['전세', 'lease'],
-  ['monthly', 'monthly'],
-  ['월세', 'monthly'],
-]);
 
 const origin = z.object({ partner: textCell.max(100, 'is over 100 characters'), date: dateCell });
 
@@ -28,7 +17,7 @@ const listingRow = z.object({
   region: optional(textCell),
   lot: optional(textCell),
   name: optional(textCell),
-  kind: cellOf((text) => KINDS.get(text.toLowerCase()) ?? null, 'sale, lease or monthly'),
+  kind: dealKindCell,
   areaM2: rangeCell(1, 10_000_000),
   floor: optional(integerCell(-20, 200)),
   price: optional(integerCell()),

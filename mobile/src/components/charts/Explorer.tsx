@@ -1,20 +1,22 @@
 import { selectionAsync } from 'expo-haptics';
-import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useFormat } from '@/i18n/format';
-import { nearestBucket, type Bucket } from './buckets';
+import { hasCount, nearestBucket, restingBucket, type Bucket } from './buckets';
 import { Crosshair } from './Crosshair';
 import { TIME_AXIS_HEIGHT, type Frame } from './layout';
 import { Plot, TouchSurface } from './Plot';
-import { Readout } from './Readout';
-import { middleOf, overlaps } from './time';
+import { ReadBucket, Readout } from './Readout';
+import { middleOf } from './time';
 import { useChartGestures } from './useChartGestures';
+import { useMouse } from './useMouse';
 import type { Viewport } from './useViewport';
-import { useWheel } from './useWheel';
 import { spokenBucket, spokenSummary } from './wording';
 import { panned, zoomed } from './zoom';
 
 const KEY_ZOOM = 1.6;
+/** In points. A bar can be far narrower than a fingertip. */
+const TAP_REACH = 12;
 const READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }];
 
 interface ExplorerProps {
@@ -24,21 +26,23 @@ interface ExplorerProps {
   buckets: Bucket[];
   viewport: Viewport;
   selected?: Bucket;
+  overview?: ReactNode;
   onSelect(time: number | null): void;
 }
 
 /** The readout and the plot, with every way to move through them: touch, mouse, keyboard and screen reader. */
-export function Explorer({ title, frame, buckets, viewport, selected, onSelect }: ExplorerProps) {
+export function Explorer({ title, frame, buckets, viewport, selected, overview, onSelect }: ExplorerProps) {
   const format = useFormat();
   const { model, width, height } = frame;
   const { settled, limits, live, controls } = viewport;
   const [pointedTime, setPointedTime] = useState<number | null>(null);
 
-  const latestBuckets = useRef(buckets);
-  useLayoutEffect(() => void (latestBuckets.current = buckets), [buckets]);
+  // Read through a ref, so that a new drawing does not rebuild the gestures.
+  const drawn = useRef({ buckets, frame });
+  useLayoutEffect(() => void (drawn.current = { buckets, frame }), [buckets, frame]);
   // Snapped, so that a move within one bucket renders nothing.
   const point = useCallback((time: number | null) => {
-    const bucket = time === null ? undefined : nearestBucket(latestBuckets.current, time);
+    const bucket = time === null ? undefined : nearestBucket(drawn.current.buckets, time);
     setPointedTime(bucket ? middleOf(bucket) : null);
   }, []);
   const select = useCallback(
@@ -48,17 +52,23 @@ export function Explorer({ title, frame, buckets, viewport, selected, onSelect }
     },
     [onSelect],
   );
-  const gesture = useChartGestures(viewport, width, { point, select });
-  const surface = useWheel(viewport, width, select);
+  const selectNear = useCallback(
+    (time: number) => {
+      const { model, x } = drawn.current.frame;
+      const inReach = drawn.current.buckets.filter(
+        (bucket) => Math.abs(x(middleOf(bucket)) - x(time)) <= TAP_REACH && hasCount(bucket, model),
+      );
+      const bar = nearestBucket(inReach, time);
+      select(bar ? middleOf(bar) : time);
+    },
+    [select],
+  );
+  const gesture = useChartGestures(viewport, width, { point, select, selectNear });
+  const surface = useMouse(viewport, width, { point, select });
 
   const pointed = pointedTime === null ? selected : nearestBucket(buckets, pointedTime);
-  const latest = useMemo(() => {
-    const inView = buckets.filter((bucket) => overlaps(bucket, settled));
-    const mainLine = model.tracks.findIndex(({ series }) => series.type === 'line');
-    const isTelling = ({ start, readings }: Bucket) => start < model.present && readings[mainLine];
-    return inView.findLast(isTelling) ?? inView.at(-1);
-  }, [buckets, settled, model]);
-  const shown = pointed ?? latest;
+  const resting = useMemo(() => restingBucket(model, buckets, settled), [model, buckets, settled]);
+  const shown = pointed ?? resting;
   const position = shown ? buckets.indexOf(shown) : 0;
   const summary = useMemo(
     () => spokenSummary(title, model, settled, format),
@@ -103,11 +113,12 @@ export function Explorer({ title, frame, buckets, viewport, selected, onSelect }
 
   return (
     <>
-      <Readout model={model} bucket={shown} />
+      <ReadBucket value={overview ? pointed : shown}>
+        <Readout model={model} overview={overview} />
+      </ReadBucket>
       <View
         ref={surface}
         accessible
-        role="slider"
         tabIndex={0}
         aria-label={summary}
         aria-valuemin={0}
@@ -116,7 +127,10 @@ export function Explorer({ title, frame, buckets, viewport, selected, onSelect }
         aria-valuetext={shown && spokenBucket(model, shown, format)}
         accessibilityActions={READER_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName as keyof typeof actions]()}
-        {...(Platform.OS === 'web' ? ({ onKeyDown } as object) : { accessibilityRole: 'adjustable' })}
+        // On iOS a `role` overrides `accessibilityRole`, and "slider" does not make a view adjustable.
+        {...(Platform.OS === 'web'
+          ? ({ role: 'slider', onKeyDown } as object)
+          : { accessibilityRole: 'adjustable' })}
         style={{ height: height + TIME_AXIS_HEIGHT }}
       >
         <Plot frame={frame} live={live} bounds={limits.bounds} />

@@ -6,9 +6,9 @@ import { Text } from '@/components/ui';
 import { useChartText } from '@/i18n/charts';
 import { useFormat } from '@/i18n/format';
 import { useColors } from '@/theme/useColors';
-import { isRead } from './buckets';
-import { BAND_OPACITY, BAR_OPACITY, dotInk, GAP_OPACITY, lineInk } from './inks';
-import { indicesIn, type ChartModel } from './model';
+import { countsPart, isRead, type Bucket } from './buckets';
+import { BAND_OPACITY, BAR_OPACITY, bridgeInk, dotInk, GAP_OPACITY, lineInk } from './inks';
+import { bridgesIn, indicesIn, isBars, type ChartModel } from './model';
 import { DOT_OUTLINES, hatchPath, OFF_SCALE_OUTLINE } from './paths';
 import { holds, overlaps, spanOf, type Span } from './time';
 import type { Series } from './types';
@@ -19,7 +19,7 @@ const MOST_DATED_GAPS = 3;
 
 function Key({ label, children }: PropsWithChildren<{ label: string }>) {
   return (
-    <View className="max-w-full flex-row items-center gap-1">
+    <View className="max-w-full shrink flex-row items-center gap-1">
       {children ? (
         <View aria-hidden>
           <Svg width={16} height={12}>
@@ -70,10 +70,12 @@ export const SeriesKey = memo(function SeriesKey({ series }: { series: Series })
 export const Legend = memo(function Legend({
   model,
   view,
+  buckets,
   overflows,
 }: {
   model: ChartModel;
   view: Span;
+  buckets: Bucket[];
   overflows: boolean;
 }) {
   const t = useChartText();
@@ -83,6 +85,15 @@ export const Legend = memo(function Legend({
     const [first, past] = indicesIn(track, view);
     return first < past && !isRead(track, model);
   });
+  const bridged = model.tracks.find((track) => bridgesIn(track, view).length > 0);
+  const partlyCounted = model.tracks.find(
+    (track, column) =>
+      isBars(track) &&
+      buckets.some(
+        (bucket) =>
+          overlaps(bucket, view) && bucket.readings[column]?.value && countsPart(bucket, track, model),
+      ),
+  );
   const gaps = model.gaps.filter((gap) => overlaps(gap, view));
   const gapNames = groups(gaps, gapText).map(([name, spans]) =>
     spans.length > MOST_DATED_GAPS
@@ -94,6 +105,20 @@ export const Legend = memo(function Legend({
       {[...new Map(dots.map(({ series }) => [series.label, series]))].map(([label, series]) => (
         <SeriesKey key={label} series={series} />
       ))}
+      {bridged && (
+        <Key label={t('bridge')}>
+          <Path d="M1.5 6h14" {...bridgeInk(colors[bridged.series.color])} />
+        </Key>
+      )}
+      {partlyCounted && (
+        <Key label={t('partialBar')}>
+          <Path
+            d="M5 1h6v10H5z"
+            fill={colors[partlyCounted.series.color]}
+            fillOpacity={BAR_OPACITY.partial}
+          />
+        </Key>
+      )}
       {overflows && (
         <Key label={t('offScale')}>
           <Path d={`M8 6${OFF_SCALE_OUTLINE}`} {...dotInk('cross', colors.secondary, 6)} />

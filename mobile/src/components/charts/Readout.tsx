@@ -1,44 +1,88 @@
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, memo, useContext, type ReactNode } from 'react';
+import { Platform, StyleSheet, View, type TextStyle } from 'react-native';
 import { Text } from '@/components/ui';
-import { DASH, useFormat } from '@/i18n/format';
+import { useFormat } from '@/i18n/format';
+import { typeScale } from '@/theme/typography';
 import { useFontScale } from '@/theme/useFontScale';
 import type { Bucket } from './buckets';
 import { SeriesKey } from './Legend';
-import type { ChartModel } from './model';
-import { bucketNotes, bucketText, readColumns, readingText } from './wording';
+import type { ChartModel, Track } from './model';
+import type { Unit } from './types';
+import { bucketNotes, bucketText, isRange, readColumns, readingText } from './wording';
 
-const CELL_WIDTH = 84;
+/** Room for the widest value, so that no cell moves or wraps as the values change. */
+const VALUE_WIDTHS: Record<Unit, number> = { money: 84, count: 58, percent: 54, change: 70, index: 50 };
+const RANGE_WIDTH = 140;
 
-// Plain styles, as this is rendered on every step of a scrub.
-const styles = StyleSheet.create({
-  cells: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 2, paddingVertical: 4 },
-  cell: { flexGrow: 1, maxWidth: '100%', justifyContent: 'space-between' },
+/** Only the texts read it, so a step of a scrub renders nothing else. */
+export const ReadBucket = createContext<Bucket | undefined>(undefined);
+
+// Out of the flow, so that new text does not lay the page out again.
+const { changing } = StyleSheet.create({
+  changing: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    width: '100%',
+    height: '100%',
+    ...Platform.select({ web: { contain: 'size layout', whiteSpace: 'nowrap' } as TextStyle }),
+  },
 });
 
-/** Stands above the plot, where no finger hides it. Its cells keep their places as the values change. */
-export const Readout = memo(function Readout({ model, bucket }: { model: ChartModel; bucket?: Bucket }) {
+function Heading({ overview }: { overview: ReactNode }) {
   const format = useFormat();
+  const bucket = useContext(ReadBucket);
+  if (!bucket) return overview;
+  return (
+    <Text variant="label" weight="strong" numberOfLines={1} adjustsFontSizeToFit style={changing}>
+      {bucketText(bucket, format)}
+      <Text variant="caption" color="secondary">
+        {['', ...bucketNotes(bucket, format)].join(' · ')}
+      </Text>
+    </Text>
+  );
+}
+
+// A browser lets an unusually long value run on, where a phone would cut it.
+const SHRINK_TO_FIT = Platform.OS !== 'web' && { numberOfLines: 1, adjustsFontSizeToFit: true };
+
+function Value({ track, column }: { track: Track; column: number }) {
+  const format = useFormat();
+  const bucket = useContext(ReadBucket);
+  return (
+    <Text variant="label" weight="heavy" style={changing} {...SHRINK_TO_FIT}>
+      {bucket && readingText(track, bucket.readings[column], format)}
+    </Text>
+  );
+}
+
+interface ReadoutProps {
+  model: ChartModel;
+  /** The heading while there is no bucket to read. */
+  overview?: ReactNode;
+}
+
+/** Stands above the plot, where no finger hides it. */
+export const Readout = memo(function Readout({ model, overview }: ReadoutProps) {
   const fontScale = useFontScale();
+  const roomFor = (track: Track) => ({
+    width: (isRange(track) ? RANGE_WIDTH : VALUE_WIDTHS[track.unit]) * fontScale,
+    height: typeScale.label.lineHeight * fontScale,
+  });
   return (
     <View testID="chart-readout">
-      <Text variant="caption" weight="strong">
-        {bucket ? bucketText(bucket, format) : DASH}
-        <Text variant="caption" color="secondary">
-          {bucket && ['', ...bucketNotes(bucket, format)].join(' · ')}
-        </Text>
-      </Text>
-      <View style={styles.cells}>
-        {readColumns(model).map(({ track, column }) => {
-          const { series } = track;
-          const widths = series.type === 'band' && !series.difference ? 1.7 : 1;
-          return (
-            <View key={column} style={[styles.cell, { flexBasis: CELL_WIDTH * widths * fontScale }]}>
-              <SeriesKey series={series} />
-              <Text weight="heavy">{readingText(track, bucket?.readings[column], format)}</Text>
+      <View style={{ minHeight: typeScale.body.lineHeight * fontScale }}>
+        <Heading overview={overview} />
+      </View>
+      <View className="flex-row flex-wrap">
+        {readColumns(model).map(({ track, column }) => (
+          <View key={column} className="max-w-full flex-row items-center gap-1">
+            <SeriesKey series={track.series} />
+            <View style={roomFor(track)}>
+              <Value track={track} column={column} />
             </View>
-          );
-        })}
+          </View>
+        ))}
       </View>
     </View>
   );

@@ -1,18 +1,26 @@
 import { sum } from 'd3-array';
 import { Path } from 'react-native-svg';
+import type { ColorRole } from '@/theme/colors';
 import { useColors } from '@/theme/useColors';
-import { BAND_OPACITY, BAR_OPACITY, dotInk, isSolid, lineInk } from './inks';
+import { BAND_OPACITY, BAR_OPACITY, bridgeInk, dotInk, isSolid, lineInk } from './inks';
 import type { Frame, Panel } from './layout';
 import { indicesIn, type Track } from './model';
-import { bandPath, barPaths, dotPaths, linePaths } from './paths';
+import { bandPath, barPaths, bridgePath, dotPaths, linePaths } from './paths';
 
 /** The more dots are in view, the smaller and paler they are, so that the line stays the subject. */
 const DOT_LOOKS = [
-  { upTo: 30, diameter: 8, opacity: 0.5, cell: 1 },
-  { upTo: 250, diameter: 5.5, opacity: 0.36, cell: 2 },
-  { upTo: 1200, diameter: 4.5, opacity: 0.26, cell: 3 },
-  { upTo: Infinity, diameter: 4, opacity: 0.2, cell: 4 },
+  { upTo: 30, diameter: 8, opacity: 0.55, cell: 1 },
+  { upTo: 250, diameter: 6, opacity: 0.42, cell: 2 },
+  { upTo: 2000, diameter: 5.5, opacity: 0.3, cell: 3 },
+  { upTo: Infinity, diameter: 4.5, opacity: 0.22, cell: 4 },
 ];
+
+/** Among many dots a line is fine, so that they show on both sides of it, and deeper, so that it shows on them. */
+const DEEPER: Partial<Record<ColorRole, ColorRole>> = {
+  accent: 'accentText',
+  blue: 'blueText',
+  green: 'greenText',
+};
 
 export function SeriesShape({ track, frame, panel }: { track: Track; frame: Frame; panel: Panel }) {
   const colors = useColors();
@@ -25,14 +33,16 @@ export function SeriesShape({ track, frame, panel }: { track: Track; frame: Fram
 
   if (series.type === 'line') {
     const { joined, lone } = linePaths(track, frame, panel);
-    const ink = lineInk(series, color);
-    const liesOverDots = !series.thin && dotCount > DOT_LOOKS[0]!.upTo;
+    const bridges = bridgePath(track, frame, panel);
+    const amongDots = !series.thin &&
+      dotCount > DOT_LOOKS[0]!.upTo && {
+        stroke: colors[DEEPER[series.color] ?? series.color],
+        strokeWidth: 1.7,
+      };
     return (
       <>
-        {liesOverDots && (
-          <Path d={joined} {...ink} stroke={colors.surface} strokeWidth={4.4} strokeOpacity={0.7} />
-        )}
-        <Path d={joined} {...ink} />
+        {bridges !== '' && <Path d={bridges} {...bridgeInk(color)} />}
+        <Path d={joined} {...lineInk(series, color)} {...amongDots} />
         {lone !== '' && <Path d={lone} {...dotInk('dot', color, series.thin ? 4 : 6)} />}
       </>
     );

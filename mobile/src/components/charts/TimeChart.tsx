@@ -13,7 +13,7 @@ import { buildModel, type ChartModel } from './model';
 import { PeriodBar } from './PeriodBar';
 import { asIndices, withReferencesAligned } from './rebase';
 import { holds, intersect, toDateRange } from './time';
-import type { ChartData, ChartView, Period } from './types';
+import type { ChartData, ChartSelection, DateRange, Period } from './types';
 import { useViewport } from './useViewport';
 import { bucketText } from './wording';
 
@@ -25,8 +25,14 @@ interface Presentation {
   initialPeriod?: Period;
   /** Shows every line as an index that is 100 where the view begins. */
   rebased?: boolean;
-  /** Rendered under the chart, for whatever follows its period or its selected bucket. */
-  children?(view: ChartView): ReactNode;
+  /** One line about the period in view. It stands in for the readout until the chart is touched. */
+  overview?(period: DateRange): ReactNode;
+  /** Choices of what to draw. They stay when there is nothing to draw. */
+  options?: ReactNode;
+  /** Lists what lies behind the selected bucket. */
+  behind?(selection: ChartSelection): ReactNode;
+  /** Rendered under the chart, for whatever follows its period. */
+  children?(period: DateRange): ReactNode;
 }
 
 function Chart({
@@ -34,6 +40,9 @@ function Chart({
   title,
   initialPeriod = 'all',
   rebased,
+  overview,
+  options,
+  behind,
   children,
 }: Presentation & { source: ChartModel }) {
   const t = useChartText();
@@ -50,7 +59,7 @@ function Chart({
     () => (rebased ? asIndices : withReferencesAligned)(source, settled),
     [source, rebased, settled],
   );
-  const grain = grainInView(model, view);
+  const grain = grainInView(model, view, width - GUTTER);
   const buckets = useMemo(() => readBuckets(model, grain), [model, grain]);
   const frame = useMemo(
     () => layOut(model, buckets, view, limits.bounds, width - GUTTER),
@@ -66,34 +75,46 @@ function Chart({
     },
     [controls],
   );
-  const dependents = useMemo(
-    () =>
-      children?.({
-        period: toDateRange(intersect(settled, source.extent)),
-        selection: selected ? { ...toDateRange(selected), label: bucketText(selected, format) } : null,
-        clearSelection: () => setSelectedTime(null),
-      }),
-    [children, settled, source, selected, format],
-  );
+  const days = useMemo(() => toDateRange(intersect(settled, source.extent)), [settled, source]);
+  const heading = useMemo(() => overview?.(days), [overview, days]);
+  const dependents = useMemo(() => children?.(days), [children, days]);
 
   return (
     <View className="gap-4">
       <View className="gap-1" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
-        <PeriodBar period={period} onChoose={choosePeriod} onShowTable={showTable} />
         <Explorer
           title={title}
           frame={frame}
           buckets={buckets}
           viewport={viewport}
           selected={selected}
+          overview={heading}
           onSelect={setSelectedTime}
         />
-        <Legend model={model} view={settled} overflows={frame.panels.some(({ overflows }) => overflows)} />
+        <View>
+          <PeriodBar period={period} onChoose={choosePeriod} onShowTable={showTable} />
+          {options}
+        </View>
+        {selected && (
+          <>
+            <MarkList marks={model.marks.filter(({ time }) => holds(selected, time))} />
+            {behind?.({
+              ...toDateRange(selected),
+              label: bucketText(selected, format),
+              clear: () => setSelectedTime(null),
+            })}
+          </>
+        )}
+        <Legend
+          model={model}
+          view={settled}
+          buckets={buckets}
+          overflows={frame.panels.some(({ overflows }) => overflows)}
+        />
         <Text variant="caption" color="secondary">
           {t(period === null ? 'zoomedHint' : 'hint')}
         </Text>
       </View>
-      {selected && <MarkList marks={model.marks.filter(({ time }) => holds(selected, time))} />}
       {dependents}
       {showsTable && (
         <ChartTable
@@ -127,6 +148,11 @@ export function TimeChart({
     () => buildModel({ series, unit, gaps, provisionalFrom, marks, notes, through, present, finest }),
     [series, unit, gaps, provisionalFrom, marks, notes, through, present, finest],
   );
-  if (!model) return <StateMessage icon="analytics-outline" message={emptyMessage ?? t('empty')} />;
-  return <Chart source={model} {...presentation} />;
+  if (model) return <Chart source={model} {...presentation} />;
+  return (
+    <>
+      <StateMessage icon="analytics-outline" message={emptyMessage ?? t('empty')} />
+      {presentation.options}
+    </>
+  );
 }

@@ -1,5 +1,5 @@
 import { median, minIndex, sum } from 'd3-array';
-import { indicesIn, type ChartModel, type GapSpan, type Track } from './model';
+import { indicesIn, isBars, type ChartModel, type GapSpan, type Track } from './model';
 import { bucketAt, bucketsOver, grainFor, holds, intersect, middleOf, overlaps, type Span } from './time';
 import type { Grain } from './types';
 
@@ -19,12 +19,11 @@ export interface Bucket extends Span {
   status: 'noData' | 'partlyNoData' | 'provisional' | null;
 }
 
-// Five years of months, which leaves a bar about four points on the narrowest phone.
-const MOST_BARS = 64;
-const MOST_STOPS = 400;
+/** In points: the least room for a bar and its gap, and for a stop of the crosshair. */
+const LEAST_PITCH = { bar: 3, stop: 0.6 };
 
-export const grainInView = ({ finest, hasBars }: ChartModel, view: Span): Grain =>
-  grainFor(view, finest, hasBars ? MOST_BARS : MOST_STOPS);
+export const grainInView = ({ finest, hasBars }: ChartModel, view: Span, width: number): Grain =>
+  grainFor(view, finest, width / (hasBars ? LEAST_PITCH.bar : LEAST_PITCH.stop));
 
 const liesInGap = (gaps: GapSpan[], span: Span): boolean =>
   gaps.some(({ start, end, partial }) => !partial && start <= span.start && end >= span.end);
@@ -49,7 +48,11 @@ function read(track: Track, span: Span): Reading | null {
     const total = sum(values.slice(first, past));
     return total === 0 && liesInGap(track.gaps, span) ? null : plain(total);
   }
-  if (first < past) return lastIn(track, span);
+  if (first < past) {
+    const last = lastIn(track, span);
+    const isSummed = last && series.type === 'line' && series.summed;
+    return isSummed ? { ...last, ...plain(sum(values.slice(first, past))) } : last;
+  }
   if (liesInGap(track.gaps, span)) return null;
   if (series.type === 'line' && series.step && !track.monthly && past < values.length)
     return plain(values[first - 1]);
@@ -81,5 +84,22 @@ export function readBuckets(model: ChartModel, grain: Grain): Bucket[] {
   });
 }
 
+/** Whether a bar counts less than the whole of its calendar period. */
+export const countsPart = (bucket: Bucket, track: Track, { provisionalStart }: ChartModel): boolean =>
+  bucket.cutShort || bucket.end > provisionalStart || track.gaps.some((gap) => overlaps(gap, bucket));
+
+export const hasCount = ({ readings }: Bucket, { tracks }: ChartModel): boolean =>
+  tracks.some((track, column) => isBars(track) && readings[column]?.value);
+
 export const nearestBucket = (buckets: Bucket[], time: number): Bucket | undefined =>
   buckets[minIndex(buckets, (bucket) => (holds(bucket, time) ? 0 : Math.abs(middleOf(bucket) - time)))];
+
+/** What a chart reads until it is touched: the first figure to come, or else the latest final one. */
+export function restingBucket(model: ChartModel, buckets: Bucket[], view: Span): Bucket | undefined {
+  const inView = buckets.filter((bucket) => overlaps(bucket, view));
+  return (
+    inView.find(({ start }) => start >= model.present) ??
+    inView.findLast(({ status, readings }) => status !== 'provisional' && readings[0]) ??
+    inView.at(-1)
+  );
+}

@@ -19,6 +19,13 @@ export const lineInk = ({ stroke = 'solid', thin }: Extract<Series, { type: 'lin
     strokeLinejoin: 'round',
   }) satisfies PathProps;
 
+export const bridgeInk = (color: string): PathProps => ({
+  stroke: color,
+  strokeWidth: 1.4,
+  strokeDasharray: DASHES.dotted,
+  strokeLinecap: 'round',
+});
+
 export const isSolid = (shape: DotShape): boolean => shape === 'dot' || shape === 'square';
 
 export const dotInk = (shape: DotShape, color: string, diameter: number): PathProps => ({

@@ -1,5 +1,5 @@
-import { bisectLeft } from 'd3-array';
-import { isMonth, middleOf, spanOf, type Span } from './time';
+import { bisectLeft, pairs } from 'd3-array';
+import { GRAIN_DAYS, isMonth, middleOf, overlaps, spanOf, type Span } from './time';
 import type { ChartData, ChartMark, Gap, Grain, Series, Unit } from './types';
 
 export type GapSpan = Span & Omit<Gap, 'from' | 'to'>;
@@ -128,4 +128,17 @@ export function knownIn(track: Track, span: Span): TimedValue[] {
     .slice(first, past)
     .map((time, step) => ({ time, value: track.values[first + step]! }))
     .filter(({ value }) => !Number.isNaN(value));
+}
+
+/** The ends of each stretch, touching a span, in which a bridged line has no value though there was data. */
+export function bridgesIn(track: Track, span: Span): [TimedValue, TimedValue][] {
+  if (track.series.type !== 'line' || !track.series.bridged) return [];
+  return pairs(knownIn(track, { start: -Infinity, end: Infinity })).filter(([from, to]) => {
+    const stretch = { start: from.time, end: to.time };
+    return (
+      to.time - from.time > 2 * GRAIN_DAYS.month &&
+      overlaps(stretch, span) &&
+      track.gaps.every((gap) => gap.partial || !overlaps(gap, stretch))
+    );
+  });
 }

@@ -1,7 +1,8 @@
 import { greatest, groups, least, range } from 'd3-array';
 import { area, curveMonotoneX, curveStep, curveStepAfter, line } from 'd3-shape';
+import { countsPart } from './buckets';
 import { hangsBelow, type Frame, type Panel } from './layout';
-import { indicesIn, type Track } from './model';
+import { bridgesIn, indicesIn, type Track } from './model';
 import type { DotShape } from './types';
 
 /** Each series is one path however many points it has, since SVG nodes are what make a chart slow. */
@@ -47,6 +48,11 @@ export function linePaths(track: Track, frame: Frame, { y }: Panel): { joined: s
     .map((index) => `M${tenth(frame.x(times[index]!))} ${tenth(y(values[index]!))}${DOT_OUTLINES.dot}`);
   return { joined: joined ?? '', lone: lone.join('') };
 }
+
+export const bridgePath = (track: Track, { drawn, x }: Frame, { y }: Panel): string =>
+  bridgesIn(track, drawn)
+    .map((ends) => `M${ends.map(({ time, value }) => `${tenth(x(time))} ${tenth(y(value))}`).join('L')}`)
+    .join('');
 
 export function bandPath(track: Track, frame: Frame, { y }: Panel): string {
   const shape = area<number>()
@@ -100,17 +106,14 @@ export function barPaths(track: Track, frame: Frame, panel: Panel): { whole: str
     .map((other) => model.tracks.indexOf(other));
   const direction = hangsBelow(track) ? -1 : 1;
   const paths = { whole: '', partial: '' };
-  for (const { start, end, readings, cutShort } of buckets) {
+  for (const bucket of buckets) {
+    const { start, end, readings } = bucket;
     const count = readings[column]?.value;
     if (!count) continue;
     const base = beneath.reduce((total, other) => total + (readings[other]?.value ?? 0), 0);
     const width = tenth(Math.min(Math.max((x(end) - x(start)) * 0.72, 1), WIDEST_BAR));
     const height = Math.max(panel.y(0) - panel.y(count), 1);
-    const isPartial =
-      cutShort ||
-      end > model.provisionalStart ||
-      track.gaps.some((gap) => gap.start < end && start < gap.end);
-    paths[isPartial ? 'partial' : 'whole'] +=
+    paths[countsPart(bucket, track, model) ? 'partial' : 'whole'] +=
       `M${tenth((x(start) + x(end) - width) / 2)} ${tenth(panel.y(base * direction))}` +
       `h${width}v${tenth(-height * direction)}h${-width}z`;
   }

@@ -43,6 +43,10 @@ interface LineSeries extends Named {
   thin?: boolean;
   /** Marks the peak and the trough of what is in view. */
   extremes?: boolean;
+  /** A trend of deals. Where it has no value though there was data, fine dots join its ends. */
+  bridged?: boolean;
+  /** Its values are counts of events, so a longer bucket has their sum. */
+  summed?: boolean;
   /** For an index: the label of a line, to whose value it is scaled where the view begins. */
   startsOn?: string;
 }
@@ -115,10 +119,8 @@ export interface ChartData {
   finest?: Grain;
 }
 
-export interface ChartView {
-  /** The days in view. */
-  period: DateRange;
-  /** The bucket that the user chose, with its name. */
-  selection: (DateRange & { label: string }) | null;
-  clearSelection(): void;
+/** The bucket that the user chose. */
+export interface ChartSelection extends DateRange {
+  label: string;
+  clear(): void;
 }

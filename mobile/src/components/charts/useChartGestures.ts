@@ -1,19 +1,21 @@
 import { useMemo } from 'react';
-import { Gesture, PointerType, type ComposedGesture } from 'react-native-gesture-handler';
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Span } from './time';
 import type { Viewport } from './useViewport';
-import { hasDrifted, panned, timeAt, zoomed } from './zoom';
+import { hasDrifted, panned, timeAt, timeWithin, zoomed } from './zoom';
 
 const HOLD_MS = 200;
-const DOUBLE_TAP_MS = 250;
+const DOUBLE_TAP_MS = 350;
 const SLOP = 10;
 
 export interface Pointing {
   /** Moves the crosshair to a time, or takes it away. */
   point(time: number | null): void;
   select(time: number | null): void;
+  /** Prefers a bar close by to an empty bucket. */
+  selectNear(time: number): void;
 }
 
 /**
@@ -23,18 +25,18 @@ export interface Pointing {
 export function useChartGestures(
   { live, limits, controls }: Viewport,
   width: number,
-  { point, select }: Pointing,
+  { point, select, selectNear }: Pointing,
 ): ComposedGesture {
   /** The view last sent to be drawn, while a gesture is moving it. */
   const drawn = useSharedValue<Span | null>(null);
   const scrubbing = useSharedValue(false);
+  const lastTap = useSharedValue({ at: 0, x: 0 });
 
   return useMemo(() => {
     const { redraw, settle, reset } = controls;
     const timeUnder = (x: number) => {
       'worklet';
-      const view = live.get();
-      return Math.min(Math.max(timeAt(x, view, width), view.start), view.end - 0.5);
+      return timeWithin(x, live.get(), width);
     };
     const move = (view: Span) => {
       'worklet';
@@ -87,28 +89,18 @@ export function useChartGestures(
       .onUpdate(({ x }) => scheduleOnRN(point, timeUnder(x)))
       .onEnd(({ x }, finished) => scheduleOnRN(select, finished ? timeUnder(x) : null));
 
-    const doubleTap = Gesture.Tap()
-      .numberOfTaps(2)
-      .maxDelay(DOUBLE_TAP_MS)
-      .maxDistance(3 * SLOP)
-      .onStart(() => {
-        scheduleOnRN(select, null);
-        scheduleOnRN(reset);
-      });
-
+    // One gesture for both, so that a single tap is answered at once.
     const tap = Gesture.Tap()
       .maxDistance(SLOP)
-      .onStart(({ x }) => scheduleOnRN(select, timeUnder(x)));
+      .onStart(({ x }) => {
+        const last = lastTap.get();
+        lastTap.set({ at: Date.now(), x });
+        if (Date.now() - last.at < DOUBLE_TAP_MS && Math.abs(x - last.x) < 3 * SLOP) {
+          scheduleOnRN(select, null);
+          scheduleOnRN(reset);
+        } else scheduleOnRN(selectNear, timeUnder(x));
+      });
 
-    const hover = Gesture.Hover()
-      .onUpdate(({ x, pointerType }) => {
-        if (pointerType !== PointerType.TOUCH && !drawn.get()) scheduleOnRN(point, timeUnder(x));
-      })
-      .onFinalize(() => scheduleOnRN(point, null));
-
-    return Gesture.Simultaneous(
-      hover,
-      Gesture.Race(Gesture.Simultaneous(pinch, drag), hold, Gesture.Exclusive(doubleTap, tap)),
-    );
-  }, [live, limits, controls, width, point, select, drawn, scrubbing]);
+    return Gesture.Race(Gesture.Simultaneous(pinch, drag), hold, tap);
+  }, [live, limits, controls, width, point, select, selectNear, drawn, scrubbing, lastTap]);
 }

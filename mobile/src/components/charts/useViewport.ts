@@ -57,10 +57,11 @@ export function useViewport({ extent, finest, present }: ChartModel, initialPeri
       },
       // A transition is rendered in slices, between the frames of the gesture.
       redraw: (view) => startTransition(() => setPassing(view)),
-      settle(view) {
-        setCustom(view);
-        setPassing(null);
-      },
+      settle: (view) =>
+        startTransition(() => {
+          setCustom(view);
+          setPassing(null);
+        }),
       reset: () => setCustom(null),
     }),
     [],

@@ -1,5 +1,6 @@
 import { toCsv } from '@apt/contract/csv';
 import { fromDayNumber } from '@apt/contract/dates';
+import { roundPrice } from '@apt/contract/money';
 import { roundToTenth } from '@apt/contract/ratios';
 import { max, min, sum } from 'd3-array';
 import { useChartText } from '@/i18n/charts';
@@ -30,14 +31,17 @@ export function tickTexts({ ticks, unit, tracks }: Panel, format: Format): strin
   });
 }
 
-const isRange = ({ series }: Track): boolean => series.type === 'band' && !series.difference;
+export const isRange = ({ series }: Track): boolean => series.type === 'band' && !series.difference;
 
 const amountOf = ({ series }: Track, { value, high }: Reading): number =>
   series.type === 'band' ? Math.abs(high - value) : value;
 
 export function readingText(track: Track, reading: Reading | null | undefined, format: Format): string {
   if (!reading) return DASH;
+  if (track.unit === 'count') return t('countTick', { amount: format.count(reading.value) });
   if (!isRange(track)) return valueText(amountOf(track, reading), track.unit, format);
+  // Where a range begins, it is a point and says nothing.
+  if (reading.value === reading.high) return DASH;
   return [reading.value, reading.high].map((edge) => valueText(edge, track.unit, format, true)).join('–');
 }
 
@@ -50,6 +54,8 @@ export function timeTickText({ time, names }: TimeTick, format: Format): string 
     day: Number(date.slice(8)),
   });
 }
+
+const monthName = (time: number, format: Format): string => timeTickText({ time, names: 'month' }, format);
 
 /** In months where the span is whole months, or else in days. */
 export function spanText(span: Span, format: Format): string {
@@ -64,21 +70,21 @@ export function gapText({ label, subject, partial }: GapSpan): string {
 }
 
 export function bucketText(bucket: Bucket, format: Format): string {
-  if (bucket.cutShort || (bucket.grain !== 'year' && bucket.grain !== 'quarter'))
-    return spanText(bucket, format);
-  const from = fromDayNumber(bucket.start);
-  return t(bucket.grain === 'year' ? 'yearName' : 'quarterName', {
-    year: from.slice(0, 4),
-    quarter: Math.ceil(Number(from.slice(5, 7)) / 3),
-  });
+  const { start, end, grain, cutShort } = bucket;
+  const from = fromDayNumber(start);
+  const year = from.slice(0, 4);
+  if (grain !== 'year' && grain !== 'quarter') return spanText(bucket, format);
+  if (!cutShort) return t(`${grain}Name`, { year, quarter: Math.ceil(Number(from.slice(5, 7)) / 3) });
+  const [first, last] = [monthName(start, format), monthName(end - 1, format)];
+  return first === last ? format.month(from) : t('monthsName', { year, first, last });
 }
 
-/** What a reader must know of a bucket: that a line's value is of its last month, and what is missing. */
+/** What a reader must know of a bucket: what is missing, and that a line's value is of its last month. */
 export function bucketNotes({ grain, readings, status }: Bucket, format: Format): string[] {
   const time = readings.find((reading) => reading?.time !== undefined)?.time;
   const isLong = time !== undefined && (grain === 'quarter' || grain === 'year');
-  const valuesOf = isLong ? [t('valuesOf', { month: timeTickText({ time, names: 'month' }, format) })] : [];
-  return status ? [...valuesOf, t(status)] : valuesOf;
+  const valuesOf = isLong ? [t('valuesOf', { month: monthName(time, format) })] : [];
+  return status ? [t(status), ...valuesOf] : valuesOf;
 }
 
 /** The tracks that have a place in the readout and the table, each with its index among the readings. */
@@ -121,7 +127,7 @@ export function bucketsAsCsv(model: ChartModel, buckets: Bucket[]): string {
     const cells = columns.flatMap(({ track, column }) => {
       const reading = bucket.readings[column] ?? { value: NaN, high: NaN };
       const amounts = isRange(track) ? [reading.value, reading.high] : [amountOf(track, reading)];
-      return amounts.map(track.unit === 'money' ? Math.round : roundToTenth);
+      return amounts.map(track.unit === 'money' ? roundPrice : roundToTenth);
     });
     return [from, to, ...cells, bucket.status && t(bucket.status)];
   });

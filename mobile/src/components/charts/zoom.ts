@@ -18,6 +18,12 @@ export function timeAt(x: number, view: Span, width: number): number {
   return view.start + ((x - INSET) / (width - 2 * INSET)) * (view.end - view.start);
 }
 
+/** As `timeAt`, for a finger that may have left the plot. */
+export function timeWithin(x: number, view: Span, width: number): number {
+  'worklet';
+  return Math.min(Math.max(timeAt(x, view, width), view.start), view.end - 0.5);
+}
+
 function allowedLength(length: number, { bounds, shortest }: ZoomLimits): number {
   'worklet';
   return Math.min(Math.max(length, shortest), bounds.end - bounds.start);
@@ -58,7 +64,7 @@ export function reframe(
 
 /** How far past each side of the view a plot is drawn, as a share of the view. */
 export const OVERSCAN = 0.5;
-const MOST_STRETCH = 1.5;
+const MOST_STRETCH = 2;
 
 /** Whether a moved and stretched drawing would now look wrong or run out. */
 export function hasDrifted(drawn: Span, shown: Span): boolean {
@@ -66,5 +72,5 @@ export function hasDrifted(drawn: Span, shown: Span): boolean {
   const length = drawn.end - drawn.start;
   const stretch = length / (shown.end - shown.start);
   const overrun = Math.max(drawn.start - shown.start, shown.end - drawn.end) / length;
-  return stretch > MOST_STRETCH || stretch < 1 / MOST_STRETCH || overrun > OVERSCAN * 0.8;
+  return stretch > MOST_STRETCH || stretch < 1 / MOST_STRETCH || overrun > OVERSCAN * 0.9;
 }

@@ -1,13 +1,13 @@
 import { WideButton } from '@/components/ui';
 import { useListingText } from '@/i18n/listings';
-import { useListings, type ListingSelection } from '@/lib/api/listings';
+import { useCurrentListings, type ListingSelection } from '@/lib/api/listings';
 import { itemsOf } from '@/lib/api/queries';
 import { Dialler } from './Dialler';
 
 /** Calls the agent of the lowest listing that has a number. */
 export function CallAgentButton({ propertyId, size }: Omit<ListingSelection, 'kind'>) {
   const t = useListingText();
-  const adverts = itemsOf(useListings({ propertyId, size, kind: 'sale' }).data).flatMap(
+  const adverts = itemsOf(useCurrentListings({ propertyId, size, kind: 'sale' }).data).flatMap(
     (listing) => listing.adverts,
   );
   return (

@@ -2,14 +2,14 @@ import { QueryView, Section, StateMessage, WideButton } from '@/components/ui';
 import { useCommonText } from '@/i18n/common';
 import { useFormat } from '@/i18n/format';
 import { useListingText } from '@/i18n/listings';
-import { useListings, type ListingSelection } from '@/lib/api/listings';
+import { useCurrentListings, type ListingSelection } from '@/lib/api/listings';
 import { itemsOf } from '@/lib/api/queries';
-import { ListingCard } from './ListingCard';
+import { OfferedHome } from './OfferedHome';
 
 export function CurrentListings({ selection, asOf }: { selection: ListingSelection; asOf?: string }) {
   const t = useListingText();
   const common = useCommonText();
-  const query = useListings(selection);
+  const query = useCurrentListings(selection);
   return (
     <Section title={t('count')} hint={t('cheapestFirst', { date: useFormat().date(asOf) })}>
       <QueryView query={query}>
@@ -18,7 +18,7 @@ export function CurrentListings({ selection, asOf }: { selection: ListingSelecti
             <StateMessage icon="pricetag-outline" message={t('none')} />
           ) : (
             itemsOf(pages).map((listing, position) => (
-              <ListingCard key={listing.id} listing={listing} isLowest={position === 0} />
+              <OfferedHome key={listing.id} listing={listing} isLowest={position === 0} />
             ))
           )
         }

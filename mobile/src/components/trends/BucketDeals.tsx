@@ -1,7 +1,7 @@
 import type { FloorBand, Trend } from '@apt/contract/api/trends';
 import { Fragment } from 'react';
 import { View } from 'react-native';
-import type { ChartView } from '@/components/charts';
+import type { ChartSelection } from '@/components/charts';
 import { DealRow } from '@/components/property/DealRow';
 import { GhostRows, Hairline, Icon, QueryView, Tap, Text } from '@/components/ui';
 import { useCommonText } from '@/i18n/common';
@@ -16,18 +16,11 @@ interface BucketDealsProps {
   propertyId: string;
   trend: Trend;
   floor: FloorBand | undefined;
-  bucket: NonNullable<ChartView['selection']>;
-  onClose(): void;
+  bucket: ChartSelection;
 }
 
 /** The deals behind the bucket that was chosen on the chart. */
-export function BucketDeals({
-  propertyId,
-  trend: { kind, size, floors },
-  floor,
-  bucket,
-  onClose,
-}: BucketDealsProps) {
+export function BucketDeals({ propertyId, trend: { kind, size, floors }, floor, bucket }: BucketDealsProps) {
   const t = useTrendText();
   const common = useCommonText();
   const { from, to, label } = bucket;
@@ -42,14 +35,14 @@ export function BucketDeals({
   const title = t('bucketDeals', { period: label, kind: common(kind) });
   const listed = itemsOf(deals.data);
   return (
-    <View role="region" aria-label={title} className="rounded-card border border-hairline px-4">
+    <View role="region" aria-label={title} className="mb-2 rounded-card border border-hairline px-4">
       <View className="flex-row items-center">
         <Text variant="label" weight="strong" role="heading" aria-level={3} className="flex-1 py-3">
           {title}
         </Text>
         <Tap
           label={common('close')}
-          onPress={onClose}
+          onPress={bucket.clear}
           className="-mr-3 h-11 w-11 items-center justify-center"
         >
           <Icon name="close" size={18} color="secondary" />

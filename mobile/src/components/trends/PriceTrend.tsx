@@ -10,7 +10,7 @@ import { useTrendText } from '@/i18n/trends';
 import { useTrend } from '@/lib/api/trends';
 import { BucketDeals } from './BucketDeals';
 import { floorLimits } from './floors';
-import { TrendHeadlines } from './TrendHeadlines';
+import { TrendActivity, TrendChange } from './TrendHeadlines';
 import { trendChart } from './trendSeries';
 
 const OPTIONS = ['both', 'district', 'announced', 'news', 'everySize'] as const;
@@ -56,50 +56,49 @@ export function PriceTrend({ propertyId, size, kind }: PriceTrendProps) {
     return { value: band, label: t(band ?? 'allFloors', { from: minFloor, to: maxFloor }) };
   });
 
+  const options = (
+    <PillRow>
+      {main?.floors && (
+        <PillMenu label={t('floor')} options={floorOptions} value={floor} onChange={setFloor} />
+      )}
+      {OPTIONS.filter((option) => offered[option]).map((option) => (
+        <Pill
+          key={option}
+          label={t(option === 'both' ? (kind === 'sale' ? 'withLease' : 'withSale') : option)}
+          selected={isOn(option)}
+          onPress={() => setChosen({ ...chosen, [option]: !chosen[option] })}
+        />
+      ))}
+    </PillRow>
+  );
+
   return (
-    <View>
-      <PillRow>
-        {main?.floors && (
-          <PillMenu label={t('floor')} options={floorOptions} value={floor} onChange={setFloor} />
+    <View aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && { opacity: 0.5 }}>
+      <QueryView query={query} ghost={<ChartGhost />}>
+        {(trend) => (
+          <TimeChart
+            {...chart!}
+            title={t('title', { kind: common(trend.kind) })}
+            marks={marks}
+            emptyMessage={t('empty')}
+            overview={(period) => <TrendChange trend={trend} period={period} />}
+            options={options}
+            behind={(bucket) =>
+              (other ? [trend, other] : [trend]).map((listed) => (
+                <BucketDeals
+                  key={listed.kind}
+                  propertyId={propertyId}
+                  trend={listed}
+                  floor={floor}
+                  bucket={bucket}
+                />
+              ))
+            }
+          >
+            {(period) => <TrendActivity trend={trend} period={period} />}
+          </TimeChart>
         )}
-        {OPTIONS.filter((option) => offered[option]).map((option) => (
-          <Pill
-            key={option}
-            label={t(option === 'both' ? (kind === 'sale' ? 'withLease' : 'withSale') : option)}
-            selected={isOn(option)}
-            onPress={() => setChosen({ ...chosen, [option]: !chosen[option] })}
-          />
-        ))}
-      </PillRow>
-      <View aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && { opacity: 0.5 }}>
-        <QueryView query={query} ghost={<ChartGhost />}>
-          {(trend) => (
-            <TimeChart
-              {...chart!}
-              title={t('title', { kind: common(trend.kind) })}
-              marks={marks}
-              emptyMessage={t('empty')}
-            >
-              {({ period, selection, clearSelection }) => (
-                <>
-                  {selection &&
-                    (other ? [trend, other] : [trend]).map((listed) => (
-                      <BucketDeals
-                        key={listed.kind}
-                        propertyId={propertyId}
-                        trend={listed}
-                        floor={floor}
-                        bucket={selection}
-                        onClose={clearSelection}
-                      />
-                    ))}
-                  <TrendHeadlines trend={trend} period={period} />
-                </>
-              )}
-            </TimeChart>
-          )}
-        </QueryView>
-      </View>
+      </QueryView>
     </View>
   );
 }

@@ -1,53 +1,54 @@
 import type { Trend } from '@apt/contract/api/trends';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { DateRange } from '@/components/charts';
-import { Change, Text } from '@/components/ui';
-import { DASH, useFormat } from '@/i18n/format';
+import { Change, Figure, FigureGrid, Text } from '@/components/ui';
+import { useFormat } from '@/i18n/format';
 import { useTrendText } from '@/i18n/trends';
-import { useFontScale } from '@/theme/useFontScale';
-import { headlinesOf } from './headlines';
+import { activityIn, changeOver } from './headlines';
 
-const NARROWEST = 88;
+interface HeadlineProps {
+  trend: Trend;
+  period: DateRange;
+}
 
-function Headline({ label, value, note }: { label: string; value: ReactNode; note: string | null }) {
+/** Is the price rising? */
+export function TrendChange({ trend, period }: HeadlineProps) {
+  const t = useTrendText();
+  const format = useFormat();
+  const change = changeOver(trend, period);
   return (
-    <View className="grow gap-0.5" style={{ flexBasis: NARROWEST * useFontScale() }}>
-      <Text variant="caption" color="secondary">
-        {label}
-      </Text>
-      <Text variant="section">{value}</Text>
-      <Text variant="caption" color="secondary">
-        {note}
-      </Text>
-    </View>
+    <Text variant="caption" color="secondary">
+      {change && <Change variant="body" weight="heavy" percent={change.percent} />}
+      {change
+        ? `  ${t(trend.kind === 'monthly' ? 'rentChange' : 'change', { from: format.month(change.from), to: format.month(change.to) })}`
+        : t('noChange')}
+    </Text>
   );
 }
 
-export function TrendHeadlines({ trend, period }: { trend: Trend; period: DateRange }) {
+/** Is anyone buying? */
+export function TrendActivity({ trend, period }: HeadlineProps) {
   const t = useTrendText();
   const format = useFormat();
-  const { change, pace, turnover } = headlinesOf(trend, period);
-  const turnoverNote =
-    turnover &&
-    t('turnoverNote', { count: Math.round(turnover.yearly), households: format.count(trend.households) });
+  const activity = activityIn(trend, period);
+  if (!activity) return null;
+  const { months, count, usual, shareOfUsual, yearly, turnover } = activity;
+  const againstUsual = shareOfUsual === null ? '' : t('shareOfUsual', { percent: shareOfUsual });
   return (
-    <View className="flex-row flex-wrap gap-2 rounded-card bg-muted px-3.5 py-3">
-      <Headline
-        label={t(trend.kind === 'monthly' ? 'rentChange' : 'change')}
-        value={<Change variant="section" weight="heavy" percent={change?.percent ?? null} />}
-        note={change && `${format.month(change.from)} –\n${format.month(change.to)}`}
+    <FigureGrid>
+      <Figure
+        label={t('recentDeals', { months, to: format.month(activity.to) })}
+        value={t('dealCount', { count })}
+        note={usual === null ? undefined : t('usual', { usual }) + againstUsual}
       />
-      <Headline
-        label={t('pace')}
-        value={pace ? `${Math.round(pace.percent)}%` : DASH}
-        note={pace && t('paceNote', pace)}
-      />
-      <Headline
+      <Figure
         label={t('turnover')}
-        value={format.percent(turnover?.percent)}
-        note={trend.households ? turnoverNote : t('noHouseholds')}
+        value={format.percent(turnover)}
+        note={
+          turnover === null
+            ? t('noHouseholds')
+            : t('turnoverNote', { yearly, households: format.count(trend.households) })
+        }
       />
-    </View>
+    </FigureGrid>
   );
 }

@@ -2,7 +2,7 @@ import type { DealColumns, Trend } from '@apt/contract/api/trends';
 import { addDays } from '@apt/contract/dates';
 import { leaseRatio } from '@apt/contract/ratios';
 import type { DealKind } from '@apt/contract/vocabulary';
-import { cumsum, max } from 'd3-array';
+import { cumsum, max, min } from 'd3-array';
 import {
   gapsIn,
   provisionalFrom,
@@ -72,7 +72,9 @@ function kindSeries(trend: Trend, isPaired: boolean, { t, common }: TrendWords):
           color,
           panel,
           points: trendPoints(trend, field),
-          extremes: !isSecond && !panel,
+          bridged: true,
+          // Beside a second line, a label would hide it.
+          extremes: !isPaired && !panel,
         },
         {
           type: 'dots',
@@ -175,7 +177,7 @@ export function trendChart(
       gapsIn(trend.months, { subject: words.common(trend.kind), series: series.map(({ label }) => label) }),
     ),
     notes: trends.flatMap(({ kind, marking }) => (marking ? markingNote(kind, marking.month) : [])),
-    provisionalFrom: provisionalFrom(main.months),
+    provisionalFrom: min(trends, ({ months }) => provisionalFrom(months)),
     through: max(trends, ({ months }) => months.at(-1)?.month),
     finest: 'week',
   };

@@ -9,7 +9,7 @@ export interface ListingSelection {
   kind: DealKind;
 }
 
-export const useListings = ({ propertyId: id, size, kind }: ListingSelection) =>
+export const useCurrentListings = ({ propertyId: id, size, kind }: ListingSelection) =>
   useInfiniteQuery({
     ...pagedQuery(listListings, { params: { id }, query: { size, kind, limit: 10 } }),
     ...KEEP_OFFLINE,

@@ -30,9 +30,11 @@ export function CompareChart({ sides }: { sides: Sides }) {
   });
   const a = useTrend(sides[0].property.id, selection(sides[0]));
   const b = useTrend(sides[1].property.id, selection(sides[1]));
+  const [nameOfA, nameOfB] = [sides[0].property.name, sides[1].property.name];
   const chart = useMemo(
-    () => a.data && b.data && comparisonChart({ a: a.data, b: b.data }, rebased, t),
-    [a.data, b.data, rebased, t],
+    () =>
+      a.data && b.data && comparisonChart({ a: a.data, b: b.data }, { a: nameOfA, b: nameOfB }, rebased, t),
+    [a.data, b.data, nameOfA, nameOfB, rebased, t],
   );
 
   return (
@@ -66,11 +68,7 @@ export function CompareChart({ sides }: { sides: Sides }) {
         ))}
       <AgeMark updatedAt={Math.min(a.dataUpdatedAt, b.dataUpdatedAt)} />
       {chart ? (
-        <TimeChart
-          {...chart}
-          rebased={rebased}
-          title={t('chart', { a: sides[0].property.name, b: sides[1].property.name })}
-        />
+        <TimeChart {...chart} rebased={rebased} title={t('chart', { a: nameOfA, b: nameOfB })} />
       ) : (
         <Pending query={a.data ? b : a} ghost={<ChartGhost />} />
       )}

@@ -10,6 +10,7 @@ import { SLOT_LOOKS } from './sides';
 /** Two trend lines and what lies between them, which is known only in months when both are. */
 export function comparisonChart(
   trends: Record<Slot, Trend>,
+  names: Record<Slot, string>,
   rebased: boolean,
   t: ReturnType<typeof useCompareText>,
 ): ChartData {
@@ -22,7 +23,13 @@ export function comparisonChart(
     });
   const lines = SLOTS.map((slot): Series => {
     const { letter, ...look } = SLOT_LOOKS[slot];
-    return { type: 'line', label: letter, ...look, points: trendPoints(trends[slot], 'price') };
+    return {
+      type: 'line',
+      label: `${letter} ${names[slot]}`,
+      ...look,
+      bridged: true,
+      points: trendPoints(trends[slot], 'price'),
+    };
   });
   // The chart would rebase a line of the gap too, so there the gap is only read out, as a percentage.
   const gap: Series = rebased

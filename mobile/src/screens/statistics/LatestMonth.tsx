@@ -6,7 +6,7 @@ import { Change, Figure, FigureGrid, Section } from '@/components/ui';
 import { useCommonText } from '@/i18n/common';
 import { useFormat } from '@/i18n/format';
 import { useStatisticsText } from '@/i18n/statistics';
-import { figureText } from './metrics';
+import { figureName, figureText } from './metrics';
 
 const SHOWN = ['avgPrice', 'leaseRatio', 'dealVolume'] as const;
 
@@ -40,7 +40,7 @@ export function LatestMonth({ months, kind }: { months: RegionStat[]; kind: Deal
           return (
             <Figure
               key={metric}
-              label={t(metric)}
+              label={t(figureName(metric, kind))}
               value={write(latest[metric])}
               note={before && t('yearBefore', { value: write(before[metric]) })}
             />

@@ -76,7 +76,7 @@ export function RegionFigures({ region, compared, metric, type, kind }: RegionFi
             marks={marks}
             emptyMessage={t(metric === 'listingVolume' ? 'noListings' : 'noFigures')}
           >
-            {({ period }) => (
+            {(period) => (
               <View className="gap-6">
                 <View className="gap-1">
                   {metric === 'priceIndex' && <PeriodChanges regions={regions} period={period} />}

@@ -9,14 +9,16 @@ import { Change, Icon, QueryView, Section, Tap, Text } from '@/components/ui';
 import { useFormat } from '@/i18n/format';
 import { useStatisticsText } from '@/i18n/statistics';
 import { useSubRegionStats, type StatsSelection } from '@/lib/api/statistics';
-import { figureText, METRIC_NAMES, METRICS, type Metric } from './metrics';
+import { figureName, figureText, METRIC_NAMES, METRICS, type Metric } from './metrics';
 
 type Column = 'name' | 'changePct' | 'figure';
 
 const FIGURES = METRIC_NAMES.filter((metric) => metric !== 'priceIndex');
-const WIDTHS = { name: 'flex-[5]', changePct: 'flex-[6]', figure: 'flex-[4]' };
+const WIDTHS = { name: 'flex-[7]', changePct: 'flex-[7]', figure: 'flex-[4]' };
 
-interface SubRegionTableProps extends Pick<StatsSelection, 'regionCode' | 'type' | 'kind' | 'from' | 'to'> {
+interface SubRegionTableProps extends Required<
+  Pick<StatsSelection, 'regionCode' | 'type' | 'kind' | 'from' | 'to'>
+> {
   metric: Metric;
   regionName: string;
 }
@@ -32,7 +34,11 @@ export const SubRegionTable = memo(function SubRegionTable({
   const [chosenOrder, setOrder] = useState<{ column: Column; rising: boolean }>();
   const order = chosenOrder ?? { column: metric === 'priceIndex' ? 'changePct' : 'figure', rising: false };
   const figure = metric === 'priceIndex' ? 'avgPrice' : metric;
-  const headings = { name: t('region'), changePct: t('change'), figure: t(figure) };
+  const headings = {
+    name: t('region'),
+    changePct: t('change'),
+    figure: t(figureName(figure, selection.kind)),
+  };
 
   const keyOf = (row: SubRegionStat) =>
     ({ name: format.region(row), changePct: row.changePct, figure: row[figure] })[order.column];
@@ -42,14 +48,15 @@ export const SubRegionTable = memo(function SubRegionTable({
     ascending(keyOf(a) ?? 0, keyOf(b) ?? 0) * (order.rising ? 1 : -1);
   const rows = [...(query.data?.items ?? [])].sort(compare);
   const { from, to, type, kind } = selection;
+  const exported = FIGURES.filter((name) => kind === 'sale' || name !== 'pricePerM2');
   const asCsv = () =>
     toCsv([
       [
         t('region'),
         csvHeading(t('priceIndex'), 'percent'),
-        ...FIGURES.map((name) => csvHeading(t(name), METRICS[name].unit)),
+        ...exported.map((name) => csvHeading(t(figureName(name, kind)), METRICS[name].unit)),
       ],
-      ...rows.map((row) => [format.region(row), row.changePct, ...FIGURES.map((name) => row[name])]),
+      ...rows.map((row) => [format.region(row), row.changePct, ...exported.map((name) => row[name])]),
     ]);
 
   if (query.data?.total === 0) return null;

@@ -1,7 +1,8 @@
 import type { RegionStats } from '@apt/contract/api/statistics';
 import type { DealKind } from '@apt/contract/vocabulary';
+import { min } from 'd3-array';
 import { gapsIn, provisionalFrom, type ChartData, type Series } from '@/components/charts';
-import { markingNote } from '@/components/trends/trendSeries';
+import { KIND_COLORS, markingNote } from '@/components/trends/trendSeries';
 import { useCommonText } from '@/i18n/common';
 import { useStatisticsText } from '@/i18n/statistics';
 import { METRICS, REGION_LOOKS, type Metric } from './metrics';
@@ -17,7 +18,7 @@ const pointsOf = ({ items }: RegionStats, field: Metric | 'changePct') =>
 export function metricChart(regions: NamedStats[], metric: Metric, kind: DealKind): ChartData {
   const main = regions[0]!;
   const isAlone = regions.length === 1;
-  const color = isAlone && kind !== 'sale' ? 'blue' : REGION_LOOKS[0].color;
+  const color = isAlone ? KIND_COLORS[kind] : REGION_LOOKS[0].color;
   const bars: Series = {
     type: 'bars',
     label: t('volumeOf', { name: isAlone ? useCommonText.now(kind) : main.name }),
@@ -28,6 +29,7 @@ export function metricChart(regions: NamedStats[], metric: Metric, kind: DealKin
     type: 'line',
     ...REGION_LOOKS[index]!,
     ...(isAlone ? { label: t(metric), color, extremes: true } : { label: region.name }),
+    summed: metric === 'dealVolume',
     points: pointsOf(region, metric),
   }));
   const monthlyChange: Series = {
@@ -53,7 +55,7 @@ export function metricChart(regions: NamedStats[], metric: Metric, kind: DealKin
     gaps: regions.flatMap(({ name, items }, index) =>
       gapsIn(items, { subject: name, series: [lines[index]!.label, ...(index === 0 ? [bars.label] : [])] }),
     ),
-    provisionalFrom: provisionalFrom(main.items),
+    provisionalFrom: min(regions, ({ items }) => provisionalFrom(items)),
     // The index is linked across the mark, and volume counts every deal.
     notes:
       main.markedFrom && (unit === 'money' || unit === 'percent') ? [markingNote(kind, main.markedFrom)] : [],

@@ -26,6 +26,10 @@ export function figureText(
   return unit === 'money' ? format.money(value, 'short') : format[unit](value);
 }
 
+/** The mean price of leases is their deposit. */
+export const figureName = (metric: Metric, kind: DealKind): Metric | 'avgDeposit' =>
+  metric === 'avgPrice' && kind !== 'sale' ? 'avgDeposit' : metric;
+
 /** One for each region that can be shown at once. */
 export const REGION_LOOKS = [
   { color: 'accent', stroke: 'solid' },

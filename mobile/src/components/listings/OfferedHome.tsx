@@ -42,7 +42,7 @@ function AdvertRow({ advert, dearer }: { advert: ListingAdvert; dearer: string |
   );
 }
 
-export function ListingCard({ listing, isLowest }: { listing: Listing; isLowest: boolean }) {
+export function OfferedHome({ listing, isLowest }: { listing: Listing; isLowest: boolean }) {
   const t = useListingText();
   const format = useFormat();
   const { priceHistory, daysOnMarket } = listing;
