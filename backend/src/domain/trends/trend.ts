@@ -59,7 +59,7 @@ export function buildTrend(
   { live, cancelled, covered, districtIndex, markedFrom }: TrendSources,
   { kind, size, floor }: TrendChoice,
 ): Omit<Trend, 'households' | 'announced'> {
-  const floors = floorBands(Object.values(live).flat());
+  const floors = floorBands(live);
   const isChosen = (deal: DrawnDeal) =>
     (size === 0 || deal.size === size) && (!floor || bandOf(deal.floor, floors) === floor);
   const chosen = live[kind].filter(isChosen);

@@ -1,29 +1,25 @@
 import type { FloorBand, Trend } from '@apt/contract/api/trends';
 import { isPricedByArea } from '@apt/contract/sizes';
 import type { DealKind, PropertyType } from '@apt/contract/vocabulary';
-import { found } from '../../domain/refusal';
 import { byKind, markingMonth } from '../../domain/statistics/tally';
 import { buildTrend } from '../../domain/trends/trend';
 import { readLiveDeals } from '../../repository/market/liveDeals';
 import { readCoveredMonths, readIndices } from '../../repository/statistics/sources';
 import { readTallies } from '../../repository/statistics/tallies';
-import { readAnnouncedYears, readCancelledDeals, readTrendProperty } from '../../repository/trends/sources';
+import { readTrendExtras } from '../../repository/trends/sources';
 import { cachedUntilChanged } from '../figures/cached';
+import { requireProperty } from '../properties/catalogue';
 import type { Services } from '../services';
 
 /** A reader turns from kind to kind and size to size of one property, so its deals are read once. */
 const PROPERTIES_KEPT = 50;
+const DISTRICT_MARKETS_KEPT = 1000;
 
-const loadProperty = cachedUntilChanged(
+const loadHistory = cachedUntilChanged(
   ['complexes', 'deals', 'announced'],
   async ({ db }, id: number) => {
-    const property = found(await readTrendProperty(db, id), 'property');
-    const [live, cancelled, announced] = await Promise.all([
-      readLiveDeals(db, [id]),
-      readCancelledDeals(db, id),
-      readAnnouncedYears(db, id),
-    ]);
-    return { ...property, live: live.get(id) ?? byKind(() => []), cancelled, announced };
+    const [live, extras] = await Promise.all([readLiveDeals(db, [id]), readTrendExtras(db, id)]);
+    return { live: live.get(id) ?? byKind(() => []), ...extras };
   },
   PROPERTIES_KEPT,
 );
@@ -40,6 +36,7 @@ const loadDistrict = cachedUntilChanged(
     const markedFrom = tally ? markingMonth(tally, kind) : null;
     return { covered: covered[kind], districtIndex: indices.get(code) ?? new Map(), markedFrom };
   },
+  DISTRICT_MARKETS_KEPT,
 );
 
 interface TrendRequest {
@@ -51,17 +48,20 @@ interface TrendRequest {
 
 export async function propertyTrend(services: Services, id: number, request: TrendRequest): Promise<Trend> {
   const { kind, floor } = request;
-  const property = await loadProperty(services, id);
-  const district = await loadDistrict(services, property.districtCode, property.type, kind);
-  const size = isPricedByArea(property.type) ? 0 : (request.size ?? property.mostTradedSize ?? 0);
-  const cancelled = property.cancelled.filter((deal) => deal.kind === kind);
-  const trend = buildTrend({ ...district, live: property.live, cancelled }, { kind, size, floor });
+  const { districtCode, type, sizes, households } = await requireProperty(services, id);
+  const [{ live, cancelled, announced }, district] = await Promise.all([
+    loadHistory(services, id),
+    loadDistrict(services, districtCode, type, kind),
+  ]);
+  const size = isPricedByArea(type)
+    ? 0
+    : (request.size ?? sizes.find(({ mostTraded }) => mostTraded)?.size ?? 0);
+  const sources = { ...district, live, cancelled: cancelled.filter((deal) => deal.kind === kind) };
+  const trend = buildTrend(sources, { kind, size, floor });
   return {
     ...trend,
     deals: request.deals ? trend.deals : null,
-    households: property.households,
-    announced: property.announced
-      .filter((row) => row.size === size)
-      .map(({ year, price }) => ({ year, price })),
+    households,
+    announced: announced.filter((row) => row.size === size).map(({ year, price }) => ({ year, price })),
   };
 }
