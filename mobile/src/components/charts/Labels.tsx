@@ -35,7 +35,9 @@ interface Placed {
 function Pinned({ time, live, width, margin, children }: PropsWithChildren<Placed & { margin: number }>) {
   const place = useAnimatedStyle(() => {
     const x = xAt(time, live.get(), width);
-    return { opacity: x >= margin && x <= width - margin ? 1 : 0, transform: [{ translateX: x }] };
+    return x >= margin && x <= width - margin
+      ? { opacity: 1, transform: [{ translateX: x }] }
+      : { opacity: 0 };
   });
   return <Animated.View style={[styles.pinned, OWN_LAYER, place]}>{children}</Animated.View>;
 }
