@@ -45,6 +45,7 @@ export function comparisonChart(
         label: t('gap'),
         color: 'body',
         thin: true,
+        bridged: true,
         panel: t('gap'),
         points: between((a, b) => a - b),
       };
