@@ -4,6 +4,7 @@ import { extent, group, min, sort } from 'd3-array';
 import { touches, type Change } from '../../domain/changes';
 import { estimateMarket, isWithin, WIDEST_REACH, type ComparableSale } from '../../domain/lottery/estimate';
 import { gapPctOf, headlineOf } from '../../domain/lottery/offering';
+import { mapInSteps } from '../../domain/market/steps';
 import { readFreeAddress } from '../../domain/regions/freeAddress';
 import { districtCodeOf } from '../../domain/regions/region';
 import { indexSurroundings } from '../../domain/surroundings';
@@ -14,6 +15,7 @@ import {
   readUnitTypes,
   saveFigures,
 } from '../../repository/lottery/offerings';
+import { inSlices } from '../market/inSlices';
 import { loadRegionDirectory } from '../regions/regionDirectory';
 import type { Services } from '../services';
 
@@ -28,21 +30,27 @@ async function surveyNotices(services: Services) {
     await readApartmentsBuiltSince(services.db, firstYear - WIDEST_REACH.maxAgeYears),
   );
 
-  return notices.map(({ id, noticeNo, address, province, forSale, noticeDate, storedInputs }) => {
-    const { region } =
-      readFreeAddress(directory, address) ?? readFreeAddress(directory, `${province ?? ''} ${address}`) ?? {};
-    // What a rental home lists as its price is a deposit.
-    const unitTypes = (forSale && unitTypesOf.get(noticeNo)) || [];
-    const { lat, lng } = unitTypes.find((type) => type.lat) ?? (region?.level === 'dong' ? region : {});
-    const nearby = lat && lng && unitTypes.length > 0 ? around({ lat, lng }, WIDEST_REACH.radiusM) : [];
-    const neighbours = sort(nearby, ({ place }) => place.id)
-      .map(({ place, distanceM }) => ({ ...place, distanceM }))
-      .filter((neighbour) => isWithin(WIDEST_REACH, noticeDate, neighbour));
+  const surveys = mapInSteps(
+    notices,
+    ({ id, noticeNo, address, province, forSale, noticeDate, storedInputs }) => {
+      const { region } =
+        readFreeAddress(directory, address) ??
+        readFreeAddress(directory, `${province ?? ''} ${address}`) ??
+        {};
+      // What a rental home lists as its price is a deposit.
+      const unitTypes = (forSale && unitTypesOf.get(noticeNo)) || [];
+      const { lat, lng } = unitTypes.find((type) => type.lat) ?? (region?.level === 'dong' ? region : {});
+      const nearby = lat && lng && unitTypes.length > 0 ? around({ lat, lng }, WIDEST_REACH.radiusM) : [];
+      const neighbours = sort(nearby, ({ place }) => place.id)
+        .map(({ place, distanceM }) => ({ ...place, distanceM }))
+        .filter((neighbour) => isWithin(WIDEST_REACH, noticeDate, neighbour));
 
-    const facts = { regionCode: region?.code ?? null, noticeDate, unitTypes, neighbours };
-    const inputs = hash('sha1', JSON.stringify(facts));
-    return { id, ...facts, inputs, hasNewInputs: inputs !== storedInputs };
-  });
+      const facts = { regionCode: region?.code ?? null, noticeDate, unitTypes, neighbours };
+      const inputs = hash('sha1', JSON.stringify(facts));
+      return { id, ...facts, inputs, hasNewInputs: inputs !== storedInputs };
+    },
+  );
+  return inSlices(surveys);
 }
 
 type Survey = Awaited<ReturnType<typeof surveyNotices>>[number];
