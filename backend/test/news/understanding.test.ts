@@ -1,3 +1,7 @@
+import { readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
+import { parse } from 'csv-parse/sync';
+import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
 import { Gazetteer } from '../../src/domain/news/gazetteer';
 import { StoryGrouper } from '../../src/domain/news/storyGrouper';
@@ -6,7 +10,7 @@ import { regionsOfAtlas } from '../../src/domain/regions/atlas';
 import { RegionDirectory } from '../../src/domain/regions/directory';
 import { readBundledAtlas } from '../../src/infrastructure/bundledAtlas';
 import { describeOnRealData, realFile } from '../support/realData';
-import { scoreRules } from './labelled/scoring';
+import { readTables, scoreRules } from './labelled/scoring';
 
 const regions = new RegionDirectory(regionsOfAtlas(readBundledAtlas()).regions);
 const complexes = [
@@ -116,11 +120,24 @@ describe('stories', () => {
   ])('keeps "%s" from "%s"', (first, second, how) => expect(areGrouped(first, second, how)).toBe(false));
 });
 
-describeOnRealData('the held-out halves of the labelled sets', () => {
-  it('reach a precision of 0.9 and a recall of 0.8', () => {
-    for (const [task, { precision, recall }] of Object.entries(scoreRules(realFile('seoul'), 'held out'))) {
+describeOnRealData("among Seoul's complexes", () => {
+  it('the held-out halves reach a precision of 0.9 and a recall of 0.8', () => {
+    const scores = scoreRules(realFile('seoul'), 'held out');
+    // Not the errors themselves, since seeing them would spend the half.
+    console.table(scores, ['labelled', 'precision', 'recall']);
+    for (const [task, { precision, recall }] of Object.entries(scores)) {
       expect(precision, task).toBeGreaterThanOrEqual(0.9);
       expect(recall, task).toBeGreaterThanOrEqual(0.8);
     }
+  });
+
+  it('an offering elsewhere is seldom taken for one of them', () => {
+    const { gazetteer } = readTables(realFile('seoul'));
+    const notices = iconv.decode(gunzipSync(readFileSync(realFile('seoul/lottery/notices.csv.gz'))), 'cp949');
+    const elsewhere = parse(notices, { columns: true }).filter((notice) => notice.공급지역명 !== '서울');
+    expect(elsewhere).toHaveLength(2020);
+    expect(elsewhere.filter((notice) => gazetteer.locate(notice.주택명).propertyIds.length > 0)).toHaveLength(
+      6,
+    );
   });
 });

@@ -38,8 +38,8 @@ function compareTags(rows: Row[], found: (row: Row) => string[], labelled: (row:
   return compare(all(found), all(labelled));
 }
 
-/** Judges the rules against every region of Korea and the real complexes of Seoul, with all their look-alikes. */
-export function scoreRules(seoulFolder: string, half: Half) {
+/** Every region of Korea and the real complexes of Seoul, with all their look-alikes. */
+export function readTables(seoulFolder: string) {
   const regions = new RegionDirectory(regionsOfAtlas(readBundledAtlas()).regions);
   const complexes = readTable(path.join(seoulFolder, 'complexes/apartments.csv'), { bom: true }).map(
     (row, id) => {
@@ -53,7 +53,11 @@ export function scoreRules(seoulFolder: string, half: Half) {
       };
     },
   );
-  const gazetteer = new Gazetteer(regions.all, complexes);
+  return { regions, complexes, gazetteer: new Gazetteer(regions.all, complexes) };
+}
+
+export function scoreRules(seoulFolder: string, half: Half) {
+  const { regions, complexes, gazetteer } = readTables(seoulFolder);
   const tag = ({ title }: Row) => tagArticle({ title: title!, summary: null }, gazetteer);
 
   const releases = readFeedItems(readFileSync(path.join(seoulFolder, 'news/molit-press.xml'), 'utf8'));
