@@ -172,19 +172,18 @@ test("a story's place shows its prices and leads to Statistics, with related new
   await expect(prices).toContainText(`${Math.abs(place.trend.changePcts.at(-1)).toFixed(1)}%`);
   await prices.click();
   await expect(page).toHaveURL(new RegExp(`/statistics\\?region=${place.code}`));
+  const months = (await demo.get('/stats', { regionCode: place.code, last: '24' })).body.items;
+  expect(place.trend.month).toBe(months.findLast(({ state }) => state === 'complete').month);
 
   const [related] = (await demo.get('/news/related', { regionCode: place.code })).body.items;
   const article = await opened(page, story(page, related.title).first());
   await expect(article.getByText('This article was invented for the demo')).toBeVisible();
 
-  const { title } = (await demo.get('/news/marks', { limit: '500' })).body.items.at(-1);
+  const { title, date } = (await demo.get('/news/marks', { to: place.trend.month })).body.items.at(-1);
   await page.getByLabel(/policy.*news/i).click();
   const chart = page.getByRole('slider').first();
-  await chart.press('End');
+  const stepsBack = months.filter(({ month }) => month > date).map(() => 'ArrowLeft');
+  for (const key of ['End', ...stepsBack, 'Enter']) await chart.press(key);
   const mark = page.getByRole('link', { name: title, exact: true });
-  await expect(async () => {
-    if (!(await mark.isVisible())) await chart.press('ArrowLeft');
-    await expect(mark).toBeVisible({ timeout: 500 });
-  }).toPass({ intervals: [0], timeout: 30_000 });
   await expect((await opened(page, mark)).getByRole('heading')).toHaveText(title);
 });

@@ -27,7 +27,7 @@ const newsArticle = z.object({
 });
 export type NewsArticle = z.infer<typeof newsArticle>;
 
-/** Apartment sale prices over the year to `month`. */
+/** Apartment sale prices over the year to `month`, the latest that is fully reported. */
 const placeTrend = z.object({
   month: isoMonth,
   /** For each of 13 months, the change since the first. Null in a month with no data. */

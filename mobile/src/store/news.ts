@@ -5,7 +5,7 @@ export const MAX_SAVED_STORIES = 500;
 export const MAX_FOLLOWED_REGIONS = 30;
 const READ_MARKS_KEPT = 1000;
 
-export const useReadMarks = createDeviceStore('news-read', { urls: {} as Record<string, true> });
+const useReadMarks = createDeviceStore('news-read', { urls: {} as Record<string, true> });
 export const useSavedStories = createDeviceStore('news-saved', { stories: [] as NewsStory[] });
 export const useFollowedRegions = createDeviceStore('news-areas', { codes: [] as string[] });
 
