@@ -13,6 +13,7 @@ const SEOUL = { regionCode: '11' };
 const INPUTS: Record<string, object[]> = {
   '/map': Object.values(LEVEL_FROM_ZOOM).map((zoom) => ({ ...KOREA, zoom })),
   '/map/layers/:layer': MAP_LAYERS.map((layer) => ({ ...KOREA, layer })),
+  '/map/properties': [KOREA],
   '/properties': [{}, { q: '현대' }],
   '/stats': [SEOUL],
   '/stats/regions': [SEOUL],
@@ -21,7 +22,8 @@ const INPUTS: Record<string, object[]> = {
 
 /** Answers calls that nobody made, for what that loads into memory. */
 async function rehearseReads(services: Services): Promise<void> {
-  for (const { endpoint, rehearse } of featureRoutes) {
+  // The map needs every index at once. Coming last, it finds most of them built in shorter steps.
+  for (const { endpoint, rehearse } of featureRoutes.toReversed()) {
     if (endpoint.method !== 'get' || endpoint.access !== 'public' || !endpoint.response) continue;
     for (const input of INPUTS[endpoint.path] ?? [{}]) {
       const request = { params: { id: '1', ...input }, query: input as Request['query'] };

@@ -16,6 +16,8 @@ const districtsInMemory = cachedUntilChanged(
   async () => new Map<string, { stamp: string; entries: CatalogueEntry[] }>(),
 );
 
+const latest = new WeakMap<object, { stamp: string; catalogue: Catalogue }>();
+
 async function readDistrict(services: Services, code: string): Promise<CatalogueEntry[]> {
   const [regions, properties, sizes] = await Promise.all([
     loadRegionDirectory(services),
@@ -26,7 +28,7 @@ async function readDistrict(services: Services, code: string): Promise<Catalogue
   return properties.map((property) => toEntry(property, sizesOf.get(property.id) ?? [], regions));
 }
 
-/** After a change, only the districts that it touched are read again. */
+/** After a change, only the districts that it touched are read again, and if it touched none the indexes stay. */
 export const loadCatalogue = cachedUntilChanged(
   ['regions', 'complexes', 'deals', 'announced', 'schools', 'development', 'registers', 'auctions'],
   async (services) => {
@@ -36,7 +38,16 @@ export const loadCatalogue = cachedUntilChanged(
       if (districts.get(code)?.stamp !== stamp)
         districts.set(code, { stamp, entries: await readDistrict(services, code) });
     }
-    return new Catalogue(stamps.flatMap(({ code }) => districts.get(code)!.entries));
+    const stamp = stamps
+      .map((district) => `${district.code} ${district.stamp}`)
+      .sort()
+      .join();
+    if (latest.get(districts)?.stamp !== stamp)
+      latest.set(districts, {
+        stamp,
+        catalogue: new Catalogue(stamps.flatMap(({ code }) => districts.get(code)!.entries)),
+      });
+    return latest.get(districts)!.catalogue;
   },
 );
 
