@@ -114,8 +114,8 @@ describeOnRealData("Seoul's registers folder", () => {
 
   test('loads whole, and its buildings are searchable', { timeout: 120_000 }, async () => {
     expect(await loadFiles(server, ...(await seoulFiles('registers')))).toMatchObject([{ added: 1926 }]);
-    expect(await registersOf(server, { q: 'LG하이프라자', type: 'commercial' })).toMatchObject([
-      { total: 1 },
-    ]);
+    expect(await registersOf(server, { q: 'LG하이프라자', type: 'commercial' })).toMatchObject(
+      ['LG하이프라자', '엘지하이프라자'].map((name) => ({ items: [{ fields: { name } }] })),
+    );
   });
 });
