@@ -42,7 +42,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', lang: 'ko', favicon: ICON },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-localization',
     ['expo-splash-screen', { image: MARK, imageWidth: 240, backgroundColor: BRAND_GROUND }],
     ['expo-notifications', { icon: MARK, color: BRAND_GROUND }],
