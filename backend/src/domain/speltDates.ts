@@ -4,7 +4,7 @@ const MONTH_NAMES = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'se
 
 /** The year comes first, as in Korea, or the month is named. `01/02/2024` could be either of two days. */
 const DATE_SPELLINGS = [
-  /^(?<year>\d{4})\s*[-./년]\s*(?<month>\d\d?)\s*[-./월]\s*(?<day>\d\d?)\s*[.일]?(?:[ T](?:오[전후] )?\d\d?:[\d:.]+)?$/,
+  /^(?<year>\d{4})\s*[-./년]\s*(?<month>\d\d?)\s*[-./월]\s*(?<day>\d\d?)\s*[.일]?$/,
   /^(?<year>\d{4})(?<month>\d\d)(?<day>\d\d)$/,
   /^(?<day>\d\d?)[- ](?<month>[a-z]{3})[a-z]*[- ](?<year>\d{4})$/i,
   /^(?<month>[a-z]{3})[a-z]*\.? (?<day>\d\d?),? (?<year>\d{4})$/i,
@@ -16,6 +16,7 @@ const MONTH_SPELLINGS = [
   /^(?<month>[a-z]{3})[a-z]*[-. ](?<year>\d\d|\d{4})$/i,
 ];
 
+const LOCAL_TIME = /[ T](오[전후] )?\d\d?:[\d:.]+( [AP]M)?$/;
 const ZONED_TIME = /^(\d{4}-\d\d-\d\d)[ T][\d:.]+(Z|[+-]\d\d:?\d\d)$/;
 
 /** A date cell that lost its format shows Excel's count of days. These are 1982 to 2091. */
@@ -37,7 +38,7 @@ export function readDate(text: string): string | null {
   const [, zonedDay] = ZONED_TIME.exec(text) ?? [];
   if (zonedDay) return readDate(zonedDay) && Date.parse(text) ? koreanDate(new Date(text)) : null;
 
-  const { month, day = '' } = readSpelling(DATE_SPELLINGS, text) ?? {};
+  const { month, day = '' } = readSpelling(DATE_SPELLINGS, text.replace(LOCAL_TIME, '')) ?? {};
   const date = `${month}-${day.padStart(2, '0')}`;
   return month && Number(day) >= 1 && date <= lastDayOf(month) ? date : null;
 }

@@ -57,6 +57,10 @@ it.each([
   ]);
 });
 
+it('reads the search conditions of a download with a column added', async () => {
+  expect(await load(written(ROWS.map((cells) => [...cells, '확인'])))).toMatchObject({ added: 2, notes: [] });
+});
+
 it('tells jeonse from monthly rent, and marks renewals', async () => {
   await load(
     leasesCsv([

@@ -20,8 +20,9 @@ const narrowing = (value = ''): string | undefined => (/^(전체|전국|)$/.test
 export function readNotices(rows: string[][]): Notices {
   const notices: Notices = new Map();
   for (const cells of rows) {
-    const [, name, value] = /^([가-힣 ]{1,20}):(.*)$/.exec(cells.map(cleanCell).join(' ').trim()) ?? [];
-    if (name) notices.set(name.replaceAll(' ', ''), value!.trim());
+    // The value may be in the next cell. Cells after it are someone's own.
+    const [, name, value] = /^([가-힣\s]{1,20}):\s*([^\t]*)/.exec(cells.map(cleanCell).join('\t').trim()) ?? [];
+    if (name) notices.set(name.replace(/\s/g, ''), value!);
   }
   return notices;
 }

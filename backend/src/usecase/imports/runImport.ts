@@ -80,7 +80,7 @@ export function chooseImporter(services: Services, source: Source, topic?: DataT
   const best = greatest(candidates, (importer) => importer.fit(source));
   if (best && best.fit(source) > 0) return best;
   throw refusedFile(
-    `The file has no header or root element of a known ${topic ?? 'data'} format. See docs/data.md for the formats.`,
+    `The file (of a workbook, its first sheet) has no header or root element of a known ${topic ?? 'data'} format. See docs/data.md for the formats.`,
   );
 }
 
