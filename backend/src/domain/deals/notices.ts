@@ -21,7 +21,8 @@ export function readNotices(rows: string[][]): Notices {
   const notices: Notices = new Map();
   for (const cells of rows) {
     // The value may be in the next cell. Cells after it are someone's own.
-    const [, name, value] = /^([가-힣\s]{1,20}):\s*([^\t]*)/.exec(cells.map(cleanCell).join('\t').trim()) ?? [];
+    const [, name, value] =
+      /^([가-힣\s]{1,20}):\s*([^\t]*)/.exec(cells.map(cleanCell).join('\t').trim()) ?? [];
     if (name) notices.set(name.replace(/\s/g, ''), value!);
   }
   return notices;
