@@ -82,6 +82,20 @@ it('counts keyed rows, and undoes imports in any order', async () => {
   expect(await stored()).toEqual([note(1, 'a'), note(2, 'b')]);
 });
 
+it.skipIf(process.env.TEST_DATABASE_URL)('cuts the log of the embedded database while it runs', async () => {
+  const { db } = server.services;
+  const megabytesToReplay = async () =>
+    (
+      await db.execute(
+        sql`select ((pg_current_wal_insert_lsn() - redo_lsn) / 1e6)::int as mb from pg_control_checkpoint()`,
+      )
+    ).rows[0].mb;
+  await db.execute(
+    sql`select pg_logical_emit_message(true, 'filler', repeat('x', 1000000)) from generate_series(1, 280)`,
+  );
+  await expect.poll(megabytesToReplay, { timeout: 60_000 }).toBeLessThan(10);
+});
+
 it('gives a scheduled run to one claimant', async () => {
   const claim = (day) => claimJobRun(server.services.db, 'job', new Date(day));
   expect((await Promise.all([claim('2026-01-01'), claim('2026-01-01')])).sort()).toEqual([false, true]);

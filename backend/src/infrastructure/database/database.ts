@@ -29,7 +29,7 @@ const migrationsFolder = path.join(PROJECT_ROOT, 'backend/migrations');
 export async function openDatabase(location: DatabaseLocation, log: Logger): Promise<Database> {
   const embedded = 'folder' in location;
   const { pool, close, withLock } = embedded
-    ? { ...(await openEmbeddedPool(location.folder)), withLock: createProcessLocks() }
+    ? { ...(await openEmbeddedPool(location.folder, log)), withLock: createProcessLocks() }
     : await openServerPool(location.url, log);
   const db = drizzle(new PreparingPool(pool) as unknown as pg.Pool, { casing: 'snake_case' });
   await withLock('migrate', () => migrate(db, { migrationsFolder }));

@@ -2,7 +2,9 @@ import { Duplex } from 'node:stream';
 import { Mutex, Semaphore } from 'async-mutex';
 import type { Remote } from 'comlink';
 import pg from 'pg';
+import type { Logger } from '../logger';
 import { spawnWorker } from '../workers/worker';
+import { startCheckpoints } from './checkpoints';
 import type { EmbeddedEngine } from './embeddedEngine';
 import { lockFolder } from './folderLock';
 import type { Connections } from './preparingPool';
@@ -63,6 +65,7 @@ function sharing(client: pg.Client): Connections {
 
 export async function openEmbeddedPool(
   folder: string,
+  log: Logger,
 ): Promise<{ pool: Connections; close(): Promise<void> }> {
   const unlock = lockFolder(folder);
   const worker = spawnWorker<EmbeddedEngine>(new URL('./embeddedEngine.ts', import.meta.url));
@@ -76,9 +79,11 @@ export async function openEmbeddedPool(
   });
   await client.connect();
   const pool = sharing(client);
+  const stopCheckpoints = startCheckpoints(pool, log);
   return {
     pool,
     async close() {
+      await stopCheckpoints();
       const { release } = await pool.connect();
       await client.end().finally(release);
       await worker.api.close();
