@@ -5,6 +5,9 @@ export type FontWeight = 'regular' | 'strong' | 'heavy';
 /** Layouts are made for text of up to twice its size. */
 export const MAX_FONT_SCALE = 2;
 
+/** The largest styles grow less, as a phone's own do. */
+export const SCALE_LIMITS: Partial<Record<TextVariant, number>> = { title: 1.6, action: 1.7 };
+
 export const typeScale = {
   title: { fontSize: 28, lineHeight: 36, weight: 'heavy' },
   price: { fontSize: 22, lineHeight: 29, weight: 'heavy' },

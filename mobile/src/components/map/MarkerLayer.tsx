@@ -2,6 +2,7 @@ import { memo, useState } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 import { shallow } from 'zustand/shallow';
+import { useControlName } from '@/components/ui';
 import { offsetFrom, type Camera } from './camera';
 import { GroundLayer } from './GroundLayer';
 import type { Box } from './markerBoxes';
@@ -11,8 +12,8 @@ import type { Scene } from './scene';
 import type { MarkerLook } from './types';
 
 /** For screen readers and keyboards. Touches go through the map's gestures. */
-function buttonProps(label: string, activate: () => void): ViewProps {
-  const button = { accessible: true, role: 'button', 'aria-label': label } as const;
+function buttonProps(activate: () => void): ViewProps {
+  const button = { accessible: true, role: 'button' } as const;
   if (Platform.OS !== 'web')
     return { ...button, accessibilityActions: [{ name: 'activate' }], onAccessibilityAction: activate };
   // A click that no pointer made has no count.
@@ -35,7 +36,8 @@ function PlacedMarker({ id, look, label, selected, held, scale, onActivate, ...b
     <View
       testID={`map-${look.shape}`}
       style={{ position: 'absolute', ...box, opacity: held ? 0.7 : 1 }}
-      {...(label ? buttonProps(label, () => onActivate(id)) : { 'aria-hidden': true })}
+      {...useControlName(label)}
+      {...(label ? buttonProps(() => onActivate(id)) : { 'aria-hidden': true })}
     >
       <MarkerShape look={look} selected={selected} scale={scale} />
     </View>

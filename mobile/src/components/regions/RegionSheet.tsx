@@ -18,6 +18,7 @@ import { useSettled } from '@/hooks/useSettled';
 import { useFormat } from '@/i18n/format';
 import { useRegionText } from '@/i18n/regions';
 import { useRegion, useRegions } from '@/lib/api/regions';
+import { useRoomForText } from '@/theme/useFontScale';
 
 const MOST_MATCHES = 40;
 
@@ -41,6 +42,7 @@ function RegionList({ regions, withParents, onPress }: RegionListProps) {
   const t = useRegionText();
   const format = useFormat();
   const paddingBottom = useBottomClearance();
+  const inPairs = useRoomForText() === 'usual' && !withParents;
   if (regions.length === 0) return <StateMessage icon="search-outline" message={t('noMatch')} />;
   const withDataFirst = [...regions].sort((a, b) => Number(b.hasData) - Number(a.hasData));
   return (
@@ -49,7 +51,7 @@ function RegionList({ regions, withParents, onPress }: RegionListProps) {
         const parents = withParents ? region.parents.map(format.region).join(' ') : '';
         const hint = [parents, !region.hasData && t('noData')].filter(Boolean).join(' · ');
         return (
-          <View key={region.code} className={`p-1 ${withParents ? 'w-full' : 'w-1/2'}`}>
+          <View key={region.code} className={`p-1 ${inPairs ? 'w-1/2' : 'w-full'}`}>
             <Tap
               label={[format.region(region), hint].filter(Boolean).join(', ')}
               onPress={() => onPress(region)}

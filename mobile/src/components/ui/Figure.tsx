@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useRoomForText } from '@/theme/useFontScale';
 import { Text } from './Text';
 
 interface FigureProps {
@@ -18,8 +19,9 @@ function Note({ text }: { text?: string }) {
 
 /** A headline number, for a `FigureGrid`. */
 export function Figure({ label, value, note }: FigureProps) {
+  const width = useRoomForText() === 'least' ? 'basis-full' : 'basis-[45%]';
   return (
-    <View className="max-w-full grow basis-[45%] gap-0.5 rounded-card bg-muted px-3.5 py-3">
+    <View className={`max-w-full grow gap-0.5 rounded-card bg-muted px-3.5 py-3 ${width}`}>
       <Note text={label} />
       {typeof value === 'string' ? <Text variant="section">{value}</Text> : value}
       <Note text={note} />

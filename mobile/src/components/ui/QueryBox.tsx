@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useCommonText } from '@/i18n/common';
+import { useRoomForText } from '@/theme/useFontScale';
 import { BareInput, type BareInputProps } from './BareInput';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
@@ -14,12 +15,12 @@ export function QueryBox({ className = '', ...props }: QueryBoxProps) {
   return (
     <View className={`justify-center ${className}`}>
       <BareInput
-        placeholder={props.label}
+        placeholder={useRoomForText() === 'usual' ? props.label : t('search')}
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={100}
-        className="min-h-12 w-full rounded-card bg-muted px-11"
+        className={`min-h-12 w-full rounded-card bg-muted pl-11 ${props.value ? 'pr-11' : 'pr-2'}`}
         {...props}
       />
       <View className="pointer-events-none absolute left-3.5">

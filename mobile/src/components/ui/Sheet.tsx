@@ -86,7 +86,6 @@ export function Sheet({
       backdropTransitionOutTiming={1}
       useNativeDriver={Platform.OS !== 'web'}
       statusBarTranslucent
-      navigationBarTranslucent
       style={{ margin: 0 }}
     >
       <KeyboardAvoidingView

@@ -9,6 +9,7 @@ import type { ColorRole } from '@/theme/colors';
 import {
   fontFamilies,
   MAX_FONT_SCALE,
+  SCALE_LIMITS,
   typeScale,
   type FontWeight,
   type TextVariant,
@@ -52,7 +53,7 @@ export function Text({
     fontWeight: Platform.OS === 'web' ? WEB_WEIGHTS[weight] : undefined,
     color: colors[color],
   };
-  const largest = maxFontSizeMultiplier ?? MAX_FONT_SCALE;
+  const largest = maxFontSizeMultiplier ?? SCALE_LIMITS[variant] ?? MAX_FONT_SCALE;
   const scale = props.allowFontScaling === false ? 1 : Math.min(BROWSER_FONT_SCALE, largest);
   return (
     <NativeText

@@ -42,6 +42,7 @@ export function Toggle<Value>({ label, options, value, onChange }: ChoiceProps<V
           >
             <Text
               variant="label"
+              maxFontSizeMultiplier={options.length > 2 ? 1.6 : undefined}
               weight="strong"
               color={index === chosen ? 'accentText' : 'secondary'}
               className="text-center"

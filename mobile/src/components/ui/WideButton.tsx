@@ -1,5 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { useColors } from '@/theme/useColors';
+import { useRoomForText } from '@/theme/useFontScale';
 import { Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
@@ -10,9 +11,6 @@ const LOOKS = {
   quiet: { ground: 'bg-muted', color: 'body' },
   danger: { ground: 'bg-red-tint', color: 'redText' },
 } as const;
-
-// It starts larger than other labels, and ends as large as they do.
-const MAIN_LABEL = { variant: 'action', maxFontSizeMultiplier: 1.7 } as const;
 
 interface WideButtonProps extends TapProps {
   look?: keyof typeof LOOKS;
@@ -30,19 +28,20 @@ export function WideButton({
 }: WideButtonProps) {
   const { ground, color } = LOOKS[look];
   const colors = useColors();
+  const hasRoom = useRoomForText() === 'usual';
   return (
     <Tap
       disabled={disabled || busy}
-      className={`min-h-[52px] flex-row items-center justify-center gap-2 rounded-card px-4 py-1.5 ${ground} ${className}`}
+      className={`min-h-[52px] flex-row items-center justify-center gap-2 rounded-card px-3.5 py-1.5 ${ground} ${className}`}
       {...props}
     >
       {busy ? (
         <ActivityIndicator color={colors[color]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} color={color} />
+        icon && hasRoom && <Icon name={icon} color={color} />
       )}
       <Text
-        {...(look === 'main' ? MAIN_LABEL : { weight: 'strong' })}
+        {...(look === 'main' ? { variant: 'action' } : { weight: 'strong' })}
         color={color}
         className="shrink text-center"
       >

@@ -25,4 +25,5 @@ export { Text } from './Text';
 export { ToastOutlet } from './ToastOutlet';
 export { Toggle } from './Toggle';
 export type { Tone } from './tones';
+export { useControlName } from './useControlName';
 export { WideButton } from './WideButton';

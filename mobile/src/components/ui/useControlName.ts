@@ -1,6 +1,6 @@
-import type { Ref } from 'react';
+import type { RefObject } from 'react';
 import type { View } from 'react-native';
 
-export const useControlName = (label: string): { 'aria-label'?: string; ref?: Ref<View> } => ({
+export const useControlName = (label?: string): { 'aria-label'?: string; ref?: RefObject<View | null> } => ({
   'aria-label': label,
 });

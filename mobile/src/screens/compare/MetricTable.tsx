@@ -2,10 +2,11 @@ import { View } from 'react-native';
 import { openProperty } from '@/components/property/openProperty';
 import { Section, Tag, Tap, Text } from '@/components/ui';
 import { useCompareText } from '@/i18n/compare';
+import { useRoomForText } from '@/theme/useFontScale';
 import { SLOT_LOOKS, type Side, type Sides } from './sides';
 import { useMetrics, type Metric } from './useMetrics';
 
-const ROW = 'flex-row items-center gap-2 border-b border-hairline py-2.5';
+const ROW = 'flex-row flex-wrap items-center gap-2 border-b border-hairline py-2.5';
 
 function Heading({ side: { slot, property, figures } }: { side: Side }) {
   const { letter, color } = SLOT_LOOKS[slot];
@@ -45,7 +46,12 @@ function Cell({ metric: [, value, note] }: { metric: Metric }) {
 
 function RowName({ role, text }: { role: 'rowheader' | 'columnheader'; text: string }) {
   return (
-    <Text role={role} variant="label" color="secondary" className="w-[28%]">
+    <Text
+      role={role}
+      variant="label"
+      color="secondary"
+      className={useRoomForText() === 'least' ? 'w-full' : 'w-[28%]'}
+    >
       {text}
     </Text>
   );

@@ -9,12 +9,14 @@ import { Change, Icon, QueryView, Section, Tap, Text } from '@/components/ui';
 import { useFormat } from '@/i18n/format';
 import { useStatisticsText } from '@/i18n/statistics';
 import { useSubRegionStats, type StatsSelection } from '@/lib/api/statistics';
+import { useRoomForText } from '@/theme/useFontScale';
 import { figureName, figureText, METRIC_NAMES, METRICS, type Metric } from './metrics';
 
 type Column = 'name' | 'changePct' | 'figure';
 
 const FIGURES = METRIC_NAMES.filter((metric) => metric !== 'priceIndex');
 const WIDTHS = { name: 'flex-[7]', changePct: 'flex-[7]', figure: 'flex-[4]' };
+const STACKED_WIDTHS = { name: 'w-full', changePct: 'flex-1 pb-2', figure: 'flex-1 pb-2' };
 
 interface SubRegionTableProps extends Required<
   Pick<StatsSelection, 'regionCode' | 'type' | 'kind' | 'from' | 'to'>
@@ -30,6 +32,7 @@ export const SubRegionTable = memo(function SubRegionTable({
 }: SubRegionTableProps) {
   const t = useStatisticsText();
   const format = useFormat();
+  const widths = useRoomForText() === 'usual' ? WIDTHS : STACKED_WIDTHS;
   const query = useSubRegionStats(selection);
   const [chosenOrder, setOrder] = useState<{ column: Column; rising: boolean }>();
   const order = chosenOrder ?? { column: metric === 'priceIndex' ? 'changePct' : 'figure', rising: false };
@@ -69,7 +72,7 @@ export const SubRegionTable = memo(function SubRegionTable({
         {() => (
           <>
             <View role="table" aria-label={t('subRegions')} aria-busy={query.isPlaceholderData}>
-              <View role="row" className="flex-row gap-1">
+              <View role="row" className="flex-row flex-wrap gap-x-1">
                 {(Object.keys(headings) as Column[]).map((column) => {
                   const isSorted = column === order.column;
                   return (
@@ -77,7 +80,7 @@ export const SubRegionTable = memo(function SubRegionTable({
                       key={column}
                       role="columnheader"
                       aria-sort={isSorted ? (order.rising ? 'ascending' : 'descending') : undefined}
-                      className={WIDTHS[column]}
+                      className={widths[column]}
                     >
                       <Tap
                         label={t('sortBy', { column: headings[column] })}
@@ -108,9 +111,9 @@ export const SubRegionTable = memo(function SubRegionTable({
                 <View
                   key={row.code}
                   role="row"
-                  className="flex-row items-center gap-1 border-t border-hairline"
+                  className="flex-row flex-wrap items-center gap-x-1 border-t border-hairline"
                 >
-                  <View role="rowheader" className={WIDTHS.name}>
+                  <View role="rowheader" className={widths.name}>
                     <Tap
                       role="link"
                       label={t('open', { name: format.region(row) })}
@@ -130,12 +133,12 @@ export const SubRegionTable = memo(function SubRegionTable({
                   </View>
                   <View
                     role="cell"
-                    className={`flex-row flex-wrap items-center justify-between ${WIDTHS.changePct}`}
+                    className={`flex-row flex-wrap items-center justify-between ${widths.changePct}`}
                   >
                     <Sparkline values={row.trend} width={40} height={24} />
                     <Change percent={row.changePct} />
                   </View>
-                  <Text role="cell" variant="label" weight="strong" className={`text-right ${WIDTHS.figure}`}>
+                  <Text role="cell" variant="label" weight="strong" className={`text-right ${widths.figure}`}>
                     {figureText(figure, row[figure], format)}
                   </Text>
                 </View>
