@@ -65,8 +65,13 @@ test('the page scrolls under a finger that starts on the chart', async ({ page, 
   await expect(readout).toContainText('trend, ');
 });
 
-test('the keyboard steps and selects, and leases can be laid beside sales', async ({ page, demo }) => {
+test('the mouse and keyboard read and select, and leases can be laid beside sales', async ({
+  page,
+  demo,
+}) => {
   const { chart, readout } = await openChart(page, demo);
+  await chart.hover();
+  await expect(readout).toContainText(/^Q\d \d{4}.*Sale trend₩/);
   await page.getByRole('checkbox', { name: 'With lease' }).click();
   await page.getByRole('radio', { name: '5Y' }).click();
   await expect(readout).toContainText('Lease ratio');

@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/theme/useColors';
-import type { Bucket } from './buckets';
 import { OWN_LAYER } from './Drawing';
 import type { Frame } from './layout';
+import { usePointed, type Pointed } from './pointer';
 import { middleOf } from './time';
 
 const styles = StyleSheet.create({
-  clip: { position: 'absolute', overflow: 'hidden' },
   upright: { position: 'absolute', left: -0.5, top: 0, bottom: 0, width: 1, ...OWN_LAYER },
   marker: {
     position: 'absolute',
@@ -21,9 +20,11 @@ const styles = StyleSheet.create({
 });
 
 /** Shades a bucket through every panel, and marks the points that the readout gives. */
-export function Crosshair({ frame, bucket }: { frame: Frame; bucket: Bucket }) {
+export function Crosshair({ frame, ...pointed }: Pointed & { frame: Frame }) {
   const colors = useColors();
-  const { model, panels, width, height, x } = frame;
+  const bucket = usePointed(pointed);
+  if (!bucket) return null;
+  const { model, panels, x } = frame;
   const markers = panels.flatMap(({ tracks, y }) =>
     tracks.flatMap((track) => {
       const reading = bucket.readings[model.tracks.indexOf(track)];
@@ -34,7 +35,7 @@ export function Crosshair({ frame, bucket }: { frame: Frame; bucket: Bucket }) {
   const middle = x(middleOf(bucket));
   const shade = [{ translateX: middle }, { scaleX: x(bucket.end) - x(bucket.start) }];
   return (
-    <View style={[styles.clip, { width, height }]}>
+    <>
       <View style={[styles.upright, { backgroundColor: colors.body, opacity: 0.07, transform: shade }]} />
       <View
         style={[
@@ -55,6 +56,6 @@ export function Crosshair({ frame, bucket }: { frame: Frame; bucket: Bucket }) {
           ]}
         />
       ))}
-    </View>
+    </>
   );
 }

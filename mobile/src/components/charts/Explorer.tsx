@@ -1,12 +1,13 @@
 import { selectionAsync } from 'expo-haptics';
-import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useFormat } from '@/i18n/format';
 import { hasCount, nearestBucket, restingBucket, type Bucket } from './buckets';
 import { Crosshair } from './Crosshair';
 import { TIME_AXIS_HEIGHT, type Frame } from './layout';
 import { Plot, TouchSurface } from './Plot';
-import { ReadBucket, Readout } from './Readout';
+import { createPointer } from './pointer';
+import { Readout } from './Readout';
 import { middleOf } from './time';
 import { useChartGestures } from './useChartGestures';
 import { useMouse } from './useMouse';
@@ -35,22 +36,30 @@ export function Explorer({ title, frame, buckets, viewport, selected, overview, 
   const format = useFormat();
   const { model, width, height } = frame;
   const { settled, limits, live, controls } = viewport;
-  const [pointedTime, setPointedTime] = useState<number | null>(null);
+  const [pointer] = useState(createPointer);
+  const [steppedTime, setSteppedTime] = useState<number | null>(null);
 
   // Read through a ref, so that a new drawing does not rebuild the gestures.
   const drawn = useRef({ buckets, frame });
   useLayoutEffect(() => void (drawn.current = { buckets, frame }), [buckets, frame]);
-  // Snapped, so that a move within one bucket renders nothing.
-  const point = useCallback((time: number | null) => {
-    const bucket = time === null ? undefined : nearestBucket(drawn.current.buckets, time);
-    setPointedTime(bucket ? middleOf(bucket) : null);
-  }, []);
+  const point = useCallback(
+    (time: number | null) => {
+      const bucket = time === null ? undefined : nearestBucket(drawn.current.buckets, time);
+      if (bucket === pointer.getState().bucket) return;
+      pointer.setState({ bucket });
+      if (bucket && Platform.OS !== 'web') void selectionAsync();
+    },
+    [pointer],
+  );
+  // The pointer stays on a new selection until that is rendered, so the crosshair never jumps back.
+  useLayoutEffect(() => point(null), [point, selected, buckets, steppedTime]);
   const select = useCallback(
     (time: number | null) => {
-      setPointedTime(null);
+      point(time);
+      setSteppedTime(null);
       onSelect(time);
     },
-    [onSelect],
+    [point, onSelect],
   );
   const selectNear = useCallback(
     (time: number) => {
@@ -66,25 +75,21 @@ export function Explorer({ title, frame, buckets, viewport, selected, overview, 
   const gesture = useChartGestures(viewport, width, { point, select, selectNear });
   const surface = useMouse(viewport, width, { point, select });
 
-  const pointed = pointedTime === null ? selected : nearestBucket(buckets, pointedTime);
+  const chosen = steppedTime === null ? selected : nearestBucket(buckets, steppedTime);
   const resting = useMemo(() => restingBucket(model, buckets, settled), [model, buckets, settled]);
-  const shown = pointed ?? resting;
+  const shown = chosen ?? resting;
   const position = shown ? buckets.indexOf(shown) : 0;
   const summary = useMemo(
     () => spokenSummary(title, model, settled, format),
     [title, model, settled, format],
   );
 
-  useEffect(() => {
-    if (pointedTime !== null && Platform.OS !== 'web') void selectionAsync();
-  }, [pointedTime]);
-
   function stepTo(index: number) {
     const bucket = buckets[index];
     if (!bucket) return;
     const overrun = Math.min(0, bucket.start - settled.start) || Math.max(0, bucket.end - settled.end);
     if (overrun !== 0) controls.settle(panned(settled, overrun, limits));
-    setPointedTime(middleOf(bucket));
+    setSteppedTime(middleOf(bucket));
   }
   const zoomBy = (factor: number) =>
     controls.settle(zoomed(settled, factor, middleOf(shown ?? settled), limits));
@@ -113,9 +118,7 @@ export function Explorer({ title, frame, buckets, viewport, selected, overview, 
 
   return (
     <>
-      <ReadBucket value={overview ? pointed : shown}>
-        <Readout model={model} overview={overview} />
-      </ReadBucket>
+      <Readout model={model} overview={overview} pointer={pointer} otherwise={overview ? chosen : shown} />
       <View
         ref={surface}
         accessible
@@ -134,7 +137,9 @@ export function Explorer({ title, frame, buckets, viewport, selected, overview, 
         style={{ height: height + TIME_AXIS_HEIGHT }}
       >
         <Plot frame={frame} live={live} bounds={limits.bounds} />
-        {pointed && <Crosshair frame={frame} bucket={pointed} />}
+        <View style={{ width, height, overflow: 'hidden' }}>
+          <Crosshair frame={frame} pointer={pointer} otherwise={chosen} />
+        </View>
         <TouchSurface gesture={gesture} />
       </View>
     </>

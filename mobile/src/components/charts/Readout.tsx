@@ -1,21 +1,18 @@
-import { createContext, memo, useContext, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type TextStyle } from 'react-native';
 import { Text } from '@/components/ui';
 import { useFormat } from '@/i18n/format';
 import { typeScale } from '@/theme/typography';
 import { useFontScale } from '@/theme/useFontScale';
-import type { Bucket } from './buckets';
 import { SeriesKey } from './Legend';
 import type { ChartModel, Track } from './model';
+import { usePointed, type Pointed } from './pointer';
 import type { Unit } from './types';
 import { bucketNotes, bucketText, isRange, readColumns, readingText } from './wording';
 
 /** Room for the widest value, so that no cell moves or wraps as the values change. */
 const VALUE_WIDTHS: Record<Unit, number> = { money: 84, count: 58, percent: 54, change: 70, index: 50 };
 const RANGE_WIDTH = 140;
-
-/** Only the texts read it, so a step of a scrub renders nothing else. */
-export const ReadBucket = createContext<Bucket | undefined>(undefined);
 
 // Out of the flow, so that new text does not lay the page out again.
 const { changing } = StyleSheet.create({
@@ -29,9 +26,9 @@ const { changing } = StyleSheet.create({
   },
 });
 
-function Heading({ overview }: { overview: ReactNode }) {
+function Heading({ overview, ...pointed }: Pointed & { overview: ReactNode }) {
   const format = useFormat();
-  const bucket = useContext(ReadBucket);
+  const bucket = usePointed(pointed);
   if (!bucket) return overview;
   return (
     <Text variant="label" weight="strong" numberOfLines={1} adjustsFontSizeToFit style={changing}>
@@ -46,9 +43,9 @@ function Heading({ overview }: { overview: ReactNode }) {
 // A browser lets an unusually long value run on, where a phone would cut it.
 const SHRINK_TO_FIT = Platform.OS !== 'web' && { numberOfLines: 1, adjustsFontSizeToFit: true };
 
-function Value({ track, column }: { track: Track; column: number }) {
+function Value({ track, column, ...pointed }: Pointed & { track: Track; column: number }) {
   const format = useFormat();
-  const bucket = useContext(ReadBucket);
+  const bucket = usePointed(pointed);
   return (
     <Text variant="label" weight="heavy" style={changing} {...SHRINK_TO_FIT}>
       {bucket && readingText(track, bucket.readings[column], format)}
@@ -56,14 +53,14 @@ function Value({ track, column }: { track: Track; column: number }) {
   );
 }
 
-interface ReadoutProps {
+interface ReadoutProps extends Pointed {
   model: ChartModel;
   /** The heading while there is no bucket to read. */
   overview?: ReactNode;
 }
 
 /** Stands above the plot, where no finger hides it. */
-export const Readout = memo(function Readout({ model, overview }: ReadoutProps) {
+export const Readout = memo(function Readout({ model, overview, ...pointed }: ReadoutProps) {
   const fontScale = useFontScale();
   const roomFor = (track: Track) => ({
     width: (isRange(track) ? RANGE_WIDTH : VALUE_WIDTHS[track.unit]) * fontScale,
@@ -72,14 +69,14 @@ export const Readout = memo(function Readout({ model, overview }: ReadoutProps) 
   return (
     <View testID="chart-readout">
       <View style={{ minHeight: typeScale.body.lineHeight * fontScale }}>
-        <Heading overview={overview} />
+        <Heading overview={overview} {...pointed} />
       </View>
       <View className="flex-row flex-wrap">
         {readColumns(model).map(({ track, column }) => (
           <View key={column} className="max-w-full flex-row items-center gap-1">
             <SeriesKey series={track.series} />
             <View style={roomFor(track)}>
-              <Value track={track} column={column} />
+              <Value track={track} column={column} {...pointed} />
             </View>
           </View>
         ))}

@@ -46,6 +46,9 @@ export function useMouse(
     element.addEventListener('wheel', onWheel, { passive: false, signal });
     element.addEventListener('pointermove', onHover, { signal });
     element.addEventListener('pointerleave', onHover, { signal });
+    // Nothing above the chart needs its moves, and passing them up costs a tenth of a slow phone's frame.
+    for (const type of ['pointermove', 'touchmove'])
+      element.addEventListener(type, (event) => event.stopPropagation(), { passive: true, signal });
     return () => listening.abort();
   }, [live, limits, controls, width, point, select]);
   return surface;
