@@ -19,9 +19,10 @@ export function metricChart(regions: NamedStats[], metric: Metric, kind: DealKin
   const main = regions[0]!;
   const isAlone = regions.length === 1;
   const color = isAlone ? KIND_COLORS[kind] : REGION_LOOKS[0].color;
+  const kindName = useCommonText.now(kind);
   const bars: Series = {
     type: 'bars',
-    label: t('volumeOf', { name: isAlone ? useCommonText.now(kind) : main.name }),
+    label: t('volumeOf', { name: isAlone ? kindName : `${main.name} ${kindName.toLowerCase()}` }),
     color,
     points: pointsOf(main, 'dealVolume'),
   };
