@@ -18,4 +18,7 @@ test('a zone in the News tab opens on the map, with its criteria', async ({ page
     zone.criteria.map(({ met }) => (met === null ? 'Not known' : met ? 'Met' : 'Not met')),
   );
   await expectAccessible(page);
+
+  await page.getByRole('button', { name: 'Show the zone on the map' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

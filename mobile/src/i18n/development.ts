@@ -3,6 +3,7 @@ import { defineText } from './defineText';
 export const useDevelopmentText = defineText('development', {
   ko: {
     zone: '개발 구역',
+    onMap: '지도에서 구역 보기',
     kind: '사업 종류',
     redevelopment: '재개발',
     reconstruction: '재건축',
@@ -44,6 +45,7 @@ export const useDevelopmentText = defineText('development', {
   },
   en: {
     zone: 'Development zone',
+    onMap: 'Show the zone on the map',
     kind: 'Kind of project',
     redevelopment: 'Redevelopment',
     reconstruction: 'Reconstruction',

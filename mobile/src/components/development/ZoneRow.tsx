@@ -1,23 +1,20 @@
 import type { DevelopmentArea } from '@apt/contract/api/development';
-import { router } from 'expo-router';
 import { View } from 'react-native';
 import { joinFacts } from '@/components/property/wording';
 import { Icon, Tap, Text } from '@/components/ui';
 import { useDevelopmentText } from '@/i18n/development';
 import { useFormat } from '@/i18n/format';
+import { showOnMap } from './showOnMap';
 import { ZoneTags } from './ZoneTags';
-
-const ZONE_ZOOM = 15;
 
 export function ZoneRow({ zone }: { zone: DevelopmentArea }) {
   const t = useDevelopmentText();
   const format = useFormat();
-  const { id, name, address, kind, stage, lat, lng, plannedHouseholds } = zone;
-  const params = { lat, lng, zoom: ZONE_ZOOM, layer: 'development', zone: id };
+  const { name, address, kind, stage, plannedHouseholds } = zone;
   return (
     <Tap
       label={joinFacts(name, t(kind), stage)}
-      onPress={() => router.navigate({ pathname: '/', params })}
+      onPress={() => showOnMap(zone, { withSheet: true })}
       className="flex-row items-center gap-3 py-4"
     >
       <View className="flex-1">

@@ -2,11 +2,12 @@ import type { DevelopmentArea } from '@apt/contract/api/development';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { openProperty } from '@/components/property/openProperty';
-import { Figure, FigureGrid, LinkRow, Notice, QueryView, Sheet, Text } from '@/components/ui';
+import { Figure, FigureGrid, LinkRow, Notice, QueryView, Sheet, Text, WideButton } from '@/components/ui';
 import { useDevelopmentText } from '@/i18n/development';
 import { useFormat } from '@/i18n/format';
 import { useZone } from '@/lib/api/development';
 import { CriteriaChecks } from './CriteriaChecks';
+import { showOnMap } from './showOnMap';
 import { ZoneTags } from './ZoneTags';
 
 function ZoneFacts({ zone, onLeave }: { zone: DevelopmentArea; onLeave(): void }) {
@@ -54,8 +55,19 @@ export function ZoneSheet({ zoneId, onClose }: { zoneId: string | null | undefin
   const [shownId, setShownId] = useState(zoneId);
   if (zoneId && zoneId !== shownId) setShownId(zoneId);
   const query = useZone(shownId);
+  const { data } = query;
+  const footer = data && (
+    <WideButton
+      icon="map-outline"
+      label={t('onMap')}
+      onPress={() => {
+        onClose();
+        showOnMap(data);
+      }}
+    />
+  );
   return (
-    <Sheet open={Boolean(zoneId)} title={query.data?.name ?? t('zone')} onClose={onClose}>
+    <Sheet open={Boolean(zoneId)} title={data?.name ?? t('zone')} onClose={onClose} footer={footer}>
       <QueryView query={query}>{(zone) => <ZoneFacts zone={zone} onLeave={onClose} />}</QueryView>
     </Sheet>
   );
