@@ -1,5 +1,6 @@
 import { buildSite, buildTiles } from './lib/builds';
 import { installChromium } from './lib/chromium';
+import { checkPhoneBundles } from './lib/phoneBundles';
 import { run } from './lib/run';
 
 const show: typeof run = (command, options) => run(command, { stdio: 'inherit', ...options });
@@ -29,10 +30,7 @@ const CHECKS: Record<string, () => Promise<unknown>> = {
   },
   async phones() {
     await buildTiles();
-    await run('expo export --platform android --platform ios --no-bytecode --output-dir .expo/phones', {
-      workspace: 'mobile',
-    });
-    console.log('Exported the Android and iOS bundles.');
+    await checkPhoneBundles();
   },
 };
 
