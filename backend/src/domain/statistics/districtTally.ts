@@ -1,6 +1,7 @@
 import { DEAL_KINDS, type DealKind } from '@apt/contract/vocabulary';
-import { extent, rollup } from 'd3-array';
+import { extent, groups } from 'd3-array';
 import { setsPriceLevel, type DealsByKind, type LiveDeal } from '../market/deals';
+import { mapInSteps, type Steps } from '../market/steps';
 import { stateOf, type CoveredMonths } from './monthStates';
 import { addSums, byKind, zeroSums, type Tally } from './tally';
 
@@ -9,7 +10,7 @@ interface Traded {
   deals: DealsByKind;
 }
 
-export interface DistrictTally {
+interface DistrictTally {
   district: Tally;
   dongs: Map<string, Tally>;
 }
@@ -67,10 +68,10 @@ function sumUp(traded: Traded[], first: number, length: number): Tally['sums'] {
 }
 
 /** Null for a district with neither deals nor coverage. */
-export function tallyDistrict(
+export function* tallyDistrict(
   traded: Traded[],
   covered: Record<DealKind, CoveredMonths>,
-): DistrictTally | null {
+): Steps<DistrictTally | null> {
   const [first, last] = extent(
     DEAL_KINDS.flatMap((kind) => [
       ...covered[kind].keys(),
@@ -80,18 +81,17 @@ export function tallyDistrict(
   if (first === undefined) return null;
   const length = last - first + 1;
 
-  const dongSums = rollup(
-    traded,
-    (members) => sumUp(members, first, length),
-    ({ regionCode }) => regionCode,
+  const dongSums = yield* mapInSteps(
+    groups(traded, ({ regionCode }) => regionCode),
+    ([code, members]) => [code, sumUp(members, first, length)] as const,
   );
   const sums = zeroSums(length);
-  for (const part of dongSums.values()) addSums(sums, part);
+  for (const [, part] of dongSums) addSums(sums, part);
   const states = byKind((kind) =>
     sums[`${kind}.volume`].map((volume, at) => stateOf(covered[kind].get(first + at), volume > 0)),
   );
   return {
     district: { first, sums, states },
-    dongs: new Map([...dongSums].map(([code, own]) => [code, { first, sums: own, states }])),
+    dongs: new Map(dongSums.map(([code, own]) => [code, { first, sums: own, states }])),
   };
 }

@@ -29,7 +29,7 @@ const listingRow = z.object({
 });
 
 export type ListingRow = z.output<typeof listingRow>;
-export type FeedOrigin = z.output<typeof origin>;
+type FeedOrigin = z.output<typeof origin>;
 export type ToAdvert = (row: ListingRow, origin: FeedOrigin) => Advert;
 
 export interface ReadFeed extends FeedOrigin {

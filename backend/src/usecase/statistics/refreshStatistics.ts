@@ -14,6 +14,7 @@ import {
   replaceTallies,
   type TallyRow,
 } from '../../repository/statistics/tallies';
+import { inSlices } from '../market/inSlices';
 import type { Services } from '../services';
 
 const toRow = (regionCode: string, type: PropertyType, tally: Tally): TallyRow => ({
@@ -24,9 +25,8 @@ const toRow = (regionCode: string, type: PropertyType, tally: Tally): TallyRow =
 });
 
 async function refreshDistrict(db: Db, code: string, type: PropertyType): Promise<void> {
-  const tallied = tallyDistrict(
-    await readDistrictDeals(db, code, type),
-    await readCoveredMonths(db, code, type),
+  const tallied = await inSlices(
+    tallyDistrict(await readDistrictDeals(db, code, type), await readCoveredMonths(db, code, type)),
   );
   const rows = tallied && [
     toRow(code, type, tallied.district),
