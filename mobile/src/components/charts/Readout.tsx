@@ -15,7 +15,7 @@ const VALUE_WIDTHS: Record<Unit, number> = { money: 84, count: 58, percent: 54, 
 const RANGE_WIDTH = 140;
 
 // Out of the flow, so that new text does not lay the page out again.
-const { changing } = StyleSheet.create({
+const { changing } = StyleSheet.create<{ changing: TextStyle }>({
   changing: {
     position: 'absolute',
     left: 0,

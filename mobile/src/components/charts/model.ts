@@ -16,7 +16,7 @@ export interface Track {
   highs: number[];
 }
 
-export type TimedMark = ChartMark & { time: number };
+type TimedMark = ChartMark & { time: number };
 
 export interface ChartModel {
   tracks: Track[];
