@@ -10,11 +10,13 @@ export interface Connections {
 const USES_BEFORE_PREPARING = 5;
 /** Each is kept by every connection until it closes. */
 const MOST_PREPARED = 300;
-const LONG_VALUE = 32;
+const LONGEST = { list: 10, text: 300 };
 
 /** A kept plan assumes a list of about ten, so a longer one is planned for itself. */
 const isBulky = (value: unknown): boolean =>
-  (typeof value === 'string' || Array.isArray(value)) && value.length > LONG_VALUE;
+  Array.isArray(value)
+    ? value.length > LONGEST.list
+    : typeof value === 'string' && value.length > LONGEST.text;
 
 /**
  * Prepares the small statements that recur, since planning one takes longer than running it.
