@@ -14,8 +14,8 @@ const STATUS: Record<RefusalKind, number> = {
   unavailable: 503,
 };
 
-// Socket errors, and PostgreSQL's classes for a broken connection and for shutting down.
-const OUTAGE_CODE = /^(ECONN|EPIPE|ETIMEDOUT|08|57P)/;
+// Network errors, and PostgreSQL's codes for a broken connection, for shutting down and for being full.
+const OUTAGE_CODE = /^(ECONN|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN|08|57P|53300)/;
 const OUTAGE_MESSAGE = /connection (terminated|error)|timeout exceeded when trying to connect/i;
 
 function isDatabaseOutage(error: unknown): boolean {
