@@ -1,8 +1,7 @@
-import { propertyType } from '@apt/contract/vocabulary';
 import { group } from 'd3-array';
 import { z } from 'zod';
 import { canBePricedBy, medianPrices, pricedBy, type Candidate } from '../../domain/announced/matching';
-import { integerCell, optional, rangeCell, textCell } from '../../domain/cells';
+import { integerCell, optional, propertyTypeCell, rangeCell, textCell } from '../../domain/cells';
 import { refusedFile } from '../../domain/refusal';
 import { readTradedSizes } from '../../repository/announced/announcedPrices';
 import { announcedPrices } from '../../repository/schema/announced';
@@ -18,7 +17,7 @@ const layout = tableLayout(
     region: textCell,
     lot: textCell,
     name: optional(textCell),
-    type: optional(propertyType),
+    type: optional(propertyTypeCell),
     areaM2: rangeCell(1, 100_000_000),
     year: integerCell(1990, 2099),
     price: rangeCell(0.0001, 2_000_000_000),
