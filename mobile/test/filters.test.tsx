@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fromDraft, toDraft } from '@/components/filters/draft';
-import { FilterSheet } from '@/components/filters/FilterSheet';
+import { FiltersEditor } from '@/components/filters/FiltersEditor';
 import { readAmount, readArea, readCount } from '@/components/filters/typedValues';
 import { useFormat } from '@/i18n/format';
 import { http } from '@/lib/api/client';
@@ -52,7 +52,7 @@ it.each(['ko', 'en'])('reads back the filters that it wrote in %s', (language) =
 it('applies a range only once its minimum is no higher than its maximum', async () => {
   jest.spyOn(http, 'request').mockResolvedValue({ data: { items: [], total: 42, unjudged: 3 } });
   setFilters({});
-  renderInApp(<FilterSheet open onClose={() => {}} />);
+  renderInApp(<FiltersEditor open onClose={() => {}} />);
   fireEvent.changeText(screen.getByLabelText('Price from'), '12억');
   fireEvent.changeText(screen.getByLabelText('Price to'), '5억');
   expect(screen.getByRole('button', { name: /^Apply/ })).toBeDisabled();

@@ -5,7 +5,7 @@ import { useFilterText } from '@/i18n/filters';
 import { useFormat } from '@/i18n/format';
 import type { PropertySearch } from '@/lib/api/properties';
 import { useFilters } from '@/store/filters';
-import { FILTER_NAMES, FilterSheet, type FilterName } from './FilterSheet';
+import { FILTER_NAMES, FiltersEditor, type FilterName } from './FiltersEditor';
 import { describeRange } from './ranges';
 
 interface FilterChipsProps {
@@ -44,7 +44,7 @@ export function FilterChips({ scope, raised, children }: PropsWithChildren<Filte
           />
         ))}
       </PillRow>
-      <FilterSheet {...sheet} scope={scope} onClose={() => setSheet({ ...sheet, open: false })} />
+      <FiltersEditor {...sheet} scope={scope} onClose={() => setSheet({ ...sheet, open: false })} />
     </>
   );
 }

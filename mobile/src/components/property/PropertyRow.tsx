@@ -43,7 +43,7 @@ export function PropertyRow({ property, onPress, note, sort, aside }: PropertyRo
         className="flex-1 gap-0.5 py-3"
       >
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-          <Text weight="strong" className="shrink">
+          <Text weight="strong" className="shrink grow basis-1/2">
             {name}
           </Text>
           <Text

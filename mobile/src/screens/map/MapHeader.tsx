@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { FilterChips } from '@/components/filters/FilterChips';
-import { FilterSheet } from '@/components/filters/FilterSheet';
+import { FiltersEditor } from '@/components/filters/FiltersEditor';
 import { Icon, Tap, Text } from '@/components/ui';
 import { useFilterText } from '@/i18n/filters';
 import { useMapText } from '@/i18n/map';
@@ -43,7 +43,7 @@ export const MapHeader = memo(function MapHeader({ bounds }: { bounds?: MapBound
         </Tap>
       </View>
       <FilterChips raised scope={bounds} />
-      <FilterSheet open={filtering} scope={bounds} onClose={() => setFiltering(false)} />
+      <FiltersEditor open={filtering} scope={bounds} onClose={() => setFiltering(false)} />
     </>
   );
 });

@@ -11,6 +11,7 @@ import { useIsRestored } from '@/store/deviceStore';
 import { showLayer, useMapSettings } from '@/store/map';
 import { floating } from '@/theme/elevation';
 import { DisplayButton } from './DisplayButton';
+import { layerMarkerKey } from './layers';
 import { ListSheet, type ListRequest } from './ListSheet';
 import { EmptyCard, PlaceCard } from './MapCards';
 import { MapHeader } from './MapHeader';
@@ -72,7 +73,10 @@ function PriceMap() {
     const { position, layer, zone } = readLink(params);
     if (position) moveTo(position);
     if (layer) showLayer(layer, true);
-    if (zone) setZoneId(zone);
+    if (zone) {
+      setZoneId(zone);
+      setSelectedKey(layerMarkerKey('development', zone));
+    }
     // A link is followed once: left in the address, it could not be followed again, and a reload would undo a pan.
     if (position || layer || zone) router.setParams(NO_LINK);
   }, [params, moveTo]);

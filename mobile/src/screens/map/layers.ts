@@ -44,6 +44,8 @@ export interface LayerMarker extends MapMarker {
   facts: string;
 }
 
+export const layerMarkerKey = (layer: MapLayer, id: string): string => `${layer} ${id}`;
+
 export function layerMarkers({ layer, items }: LayerView, colors: MapColors, format: Format): LayerMarker[] {
   const t = useMapText.now;
   const known = new Map<string | null, { name: string; icon: IconName | null }>(
@@ -66,7 +68,7 @@ export function layerMarkers({ layer, items }: LayerView, colors: MapColors, for
     const color = colors[layer];
     const look = { shape: 'badge', icon, color, count: count ?? rank ?? undefined } as const;
     return {
-      key: `${layer} ${id}`,
+      key: layerMarkerKey(layer, id),
       lat,
       lng,
       outline,

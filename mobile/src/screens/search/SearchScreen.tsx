@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { FilterChips } from '@/components/filters/FilterChips';
-import { FilterSheet } from '@/components/filters/FilterSheet';
+import { FiltersEditor } from '@/components/filters/FiltersEditor';
 import { fillSlot, pairParams, SLOTS } from '@/components/property/comparison';
 import { openProperty } from '@/components/property/openProperty';
 import { PropertyRow } from '@/components/property/PropertyRow';
@@ -97,7 +97,7 @@ export function SearchScreen() {
           }}
         />
       )}
-      <FilterSheet open={filtering} scope={scope} onClose={() => setFiltering(false)} />
+      <FiltersEditor open={filtering} scope={scope} onClose={() => setFiltering(false)} />
     </Page>
   );
 }

@@ -18,7 +18,7 @@ export const FILTER_NAMES: FilterName[] = ['type', 'kind', ...RANGE_NAMES];
 
 const CHOICES = { type: PROPERTY_TYPES, kind: DEAL_KINDS };
 
-interface FilterSheetProps {
+interface FiltersEditorProps {
   open: boolean;
   onClose(): void;
   /** Shows this filter alone. */
@@ -28,7 +28,7 @@ interface FilterSheetProps {
 }
 
 /** Edits the shared filters. Nothing changes until Apply. */
-export function FilterSheet({ open, onClose, only, scope }: FilterSheetProps) {
+export function FiltersEditor({ open, onClose, only, scope }: FiltersEditorProps) {
   const t = useFilterText();
   const common = useCommonText();
   const format = useFormat();
