@@ -2,6 +2,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import { expect, it } from 'vitest';
 import { listDataFiles } from '../../src/infrastructure/files/dataFolder';
 import { importsInTurn } from '../../src/usecase/imports/importsInTurn';
+import { expectKnownVolumes } from '../statistics/knownAnswers';
 import { runCommand } from '../support/commands';
 import { describeOnRealData, realFile } from '../support/realData';
 import { scratchState } from '../support/scratchState';
@@ -153,6 +154,8 @@ describeOnRealData('the Seoul folder', () => {
     ]);
     expect([monthly['2023-01'], monthly['2025-06']]).toEqual([undefined, 'complete']);
   });
+
+  it('charts the known volumes', { timeout: 5 * MINUTES }, () => expectKnownVolumes(server));
 
   it('changes nothing the second time, nor for the older reply', { timeout: 20 * MINUTES }, async () => {
     const size = async () =>
