@@ -8,7 +8,7 @@ import { inBatches } from '../bulk';
 import { deals } from '../schema/deals';
 import { properties } from '../schema/properties';
 
-const PROPERTIES_PER_STATEMENT = 40;
+const PROPERTIES_PER_STATEMENT = 12;
 const NO_FLOOR = -32768;
 const KIND_BITS = 3;
 const MARKED = 4;
