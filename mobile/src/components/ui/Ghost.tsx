@@ -1,7 +1,8 @@
-import { MotiView } from 'moti';
+// The main entry would add all of Framer Motion to the bundle.
+import { useMotify } from 'moti/author';
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { View, type ViewStyle } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useCommonText } from '@/i18n/common';
 
 const PULSE = { type: 'timing', duration: 800, loop: true } as const;
@@ -9,17 +10,15 @@ const PULSE = { type: 'timing', duration: 800, loop: true } as const;
 /** Stands in for what is loading. Give it `GhostBlock`s in the shape of the content. */
 export function Ghost({ children }: PropsWithChildren) {
   const t = useCommonText();
+  const { style } = useMotify<ViewStyle>({
+    from: { opacity: 1 },
+    animate: { opacity: useReducedMotion() ? 1 : 0.5 },
+    transition: PULSE,
+  });
   return (
-    <MotiView
-      role="progressbar"
-      aria-label={t('loading')}
-      from={{ opacity: 1 }}
-      animate={{ opacity: useReducedMotion() ? 1 : 0.5 }}
-      transition={PULSE}
-      style={{ gap: 12 }}
-    >
+    <Animated.View role="progressbar" aria-label={t('loading')} style={[{ gap: 12 }, style]}>
       {children}
-    </MotiView>
+    </Animated.View>
   );
 }
 
