@@ -12,13 +12,13 @@ const SEPTEMBER_FILE = { from: '2026-09-01', to: '2026-09-30', district: '강남
 
 describe('deals', () => {
   it('reads every page, and keeps identical rows apart', async () => {
-    rig.portal.data.AptTradeDev = Array(25).fill(SALE);
-    rig.portal.pageSize = 10;
+    rig.portal.data.AptTradeDev = Array(250).fill(SALE);
+    rig.portal.pageSize = 100;
     const [sales] = await rig.sync(SEPTEMBER);
-    expect(sales).toMatchObject({ status: 'ok', waiting: 0, imports: [{ added: 25 }] });
+    expect(sales).toMatchObject({ status: 'ok', waiting: 0, imports: [{ added: 250 }] });
 
     const first = await rig.deals();
-    expect((await rig.sync(SEPTEMBER))[0].imports).toMatchObject([{ added: 0, unchanged: 25 }]);
+    expect((await rig.sync(SEPTEMBER))[0].imports).toMatchObject([{ added: 0, unchanged: 250 }]);
     expect(await rig.deals()).toEqual(first);
   });
 

@@ -7,7 +7,7 @@ const SERVICE_PATH = '/api/ApplyhomeInfoDetailSvc/v1';
 const answer = z.object({ data: z.array(z.unknown()), matchCount: z.number() });
 const failure = z.object({ code: z.number().int() });
 
-function readRecords(reply: PortalReply) {
+async function readRecords(reply: PortalReply) {
   let body: unknown;
   try {
     body = JSON.parse(reply.text);

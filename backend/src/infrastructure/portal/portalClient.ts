@@ -18,11 +18,11 @@ export interface PortalReply {
   text: string;
 }
 
-export interface PagedQuestion<Row> {
+interface PagedQuestion<Row> {
   address: string;
   queryFor(page: number): Record<string, string>;
   /** Throws a `SyncFault` for an answer that is a failure. */
-  read(reply: PortalReply): { rows: Row[]; total: number };
+  read(reply: PortalReply): Promise<{ rows: Row[]; total: number }>;
 }
 
 /** One run's calls to data.go.kr: paced, retried and paged. */
@@ -56,7 +56,7 @@ export class PortalClient {
   private async readPage<Row>({ address, queryFor, read }: PagedQuestion<Row>, page: number) {
     for (let attempt = 0; ; attempt++) {
       try {
-        const answer = read(await this.call(address, queryFor(page)));
+        const answer = await read(await this.call(address, queryFor(page)));
         this.isPatient = true;
         return answer;
       } catch (fault) {

@@ -6,8 +6,7 @@ import type { ReplyItem } from '../../domain/deals/ministryReply';
 import { Refusal } from '../../domain/refusal';
 import type { DealDataSet } from '../../domain/sync/dataSets';
 import { SyncFault } from '../../domain/sync/faults';
-import { fetchDeals } from '../../infrastructure/portal/ministry';
-import type { PortalClient } from '../../infrastructure/portal/portalClient';
+import type { Ministry } from '../../infrastructure/portal/ministry';
 import { readStatements } from '../../repository/deals/statements';
 import { dequeueMonths, type DistrictMonth } from '../../repository/sync/months';
 import { importAnswers, type MinistryAnswer } from '../deals/importAnswers';
@@ -37,7 +36,7 @@ export class DealReader implements SourceOutcome {
 
   constructor(
     private readonly services: Services,
-    private readonly client: PortalClient,
+    private readonly ministry: Ministry,
     readonly dataSet: DealDataSet,
     private readonly onImported?: (summary: ImportSummary) => void,
   ) {}
@@ -65,10 +64,11 @@ export class DealReader implements SourceOutcome {
   private async fetch(question: DistrictMonth): Promise<MinistryAnswer[]> {
     if (this.stoppedBy) return [];
     const { market, trade, services } = this.dataSet;
+    const { districtCode, month } = question;
     try {
-      const items = await fetchDeals(this.client, services[this.service]!, question);
+      const items = await this.ministry.fetchDeals(services[this.service]!, districtCode, month);
       // A cache that ignores the query would otherwise enter one month's deals many times.
-      if (items.length > 0 && items.every((item) => isOfAnotherMonth(item, question.month)))
+      if (items.length > 0 && items.every((item) => isOfAnotherMonth(item, month)))
         throw new SyncFault('passing', 'The answer holds the deals of another month');
       // Calls go singly until one succeeds, so a data set that is refused costs just one.
       if (!this.hasSucceeded) this.slots.release(CALLS_AT_ONCE - 1);
@@ -82,10 +82,7 @@ export class DealReader implements SourceOutcome {
         return this.fetch(question);
       }
       if (!fault.mayPass || ++this.failedInARow >= FAILED_MONTHS_BEFORE_GIVING_UP) this.stoppedBy ??= fault;
-      this.failure ??= new SyncFault(
-        'failing',
-        `${question.districtCode}, ${question.month}: ${fault.message}`,
-      );
+      this.failure ??= new SyncFault('failing', `${districtCode}, ${month}: ${fault.message}`);
       return [];
     }
   }
