@@ -115,20 +115,26 @@ test('the data team uploads, corrects, fills in, merges and undoes, and each cha
   await expectAccessible(page);
 });
 
-test('the data team sees a failing news feed, and releases a held partner feed', async ({
+test('the data team sees a failing sync and news feed, and releases a held partner feed', async ({
   page,
   demo,
   startEmpty,
 }) => {
-  const server = await startEmpty({ NEWS_FEEDS: `${demo.url}/api/v1/no-such-feed` });
+  const server = await startEmpty({
+    NEWS_FEEDS: `${demo.url}/api/v1/no-such-feed`,
+    MOLIT_SERVICE_KEY: 'invented-key',
+    MOLIT_BASE_URL: `${demo.url}/api/v1`,
+  });
   const home = { name: '가람마을', lot: '901' };
   await server.upload(salesCsv([home]));
   await server.upload(listingFeed(home, daysAgo(1), 12));
   await server.upload(listingFeed(home, daysAgo(0), 2));
+  await server.asOperator().post('/admin/sync', { types: ['land'] });
 
   page.on('dialog', (question) => question.accept());
   await openConsole(page, server, '#health');
   await expect(rowWith(page, 'no-such-feed')).toContainText(/failing.*404/);
+  await expect(rowWith(page, 'land sales')).toContainText(/failing.*base URL is wrong/);
   await expectAccessible(page);
   await button(rowWith(page, 'held'), 'Release').click();
   await expect(rowWith(page, 'current')).toContainText(daysAgo(0));

@@ -1,3 +1,5 @@
+@import 'pretendard/dist/web/variable/pretendardvariable.css';
+
 :root {
   color-scheme: light dark;
   --surface: light-dark(#ffffff, #17181c);
@@ -18,7 +20,7 @@ body {
   background: var(--surface);
   color: var(--body);
   font:
-    15px/1.45 Pretendard,
+    15px/1.45 'Pretendard Variable',
     system-ui,
     sans-serif;
   font-variant-numeric: tabular-nums;
@@ -125,6 +127,7 @@ input[type='checkbox'] {
 button {
   cursor: pointer;
   font-weight: 600;
+  white-space: nowrap;
 }
 button[type='submit'] {
   background: var(--accent);

@@ -33,7 +33,12 @@ export function AuditLog() {
         Outcome: ({ outcome, result }) => (
           <Verbatim>
             <Tag tone={TONES[outcome]}>{outcome}</Tag>
-            <small>{result}</small>
+            {result && (
+              <details open={outcome !== 'done'}>
+                <summary>Answer</summary>
+                <small>{result}</small>
+              </details>
+            )}
           </Verbatim>
         ),
       }}
