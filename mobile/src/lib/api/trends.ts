@@ -5,15 +5,11 @@ import { endpointQuery, KEEP_OFFLINE, useKeepLast } from './queries';
 
 type TrendSelection = RequestOf<typeof getTrend>['query'];
 
-export const trendQuery = (id: string, query: TrendSelection) => ({
-  ...endpointQuery(getTrend, { params: { id }, query }),
-  ...KEEP_OFFLINE,
-});
-
 /** Idle without an id. With `keepLast`, a chart keeps its zoom while the next trend loads. */
 export const useTrend = (id: string | undefined, query: TrendSelection, { keepLast = false } = {}) =>
   useQuery({
-    ...trendQuery(id ?? '', query),
+    ...endpointQuery(getTrend, { params: { id: id ?? '' }, query }),
+    ...KEEP_OFFLINE,
     ...useKeepLast(keepLast),
     enabled: Boolean(id),
   });
