@@ -15,7 +15,7 @@ export interface Size {
 export type Frame = Camera & Size;
 
 export const MIN_ZOOM = 6;
-export const MAX_ZOOM = 18;
+const MAX_ZOOM = 18;
 /** How far past each edge markers are laid out, in points, so that a drag finds them in place. */
 export const MARKER_MARGIN = 120;
 

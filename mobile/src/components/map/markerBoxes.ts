@@ -31,7 +31,7 @@ function emsOf(character: string): number {
   return 'MWmw%₩…'.includes(character) ? 0.93 : character >= 'a' ? 0.57 : 0.66;
 }
 
-export function textWidth(text: string, fontSize: number): number {
+function textWidth(text: string, fontSize: number): number {
   let ems = 0;
   for (const character of text) ems += emsOf(character);
   // An even width keeps a centred shape on whole points.

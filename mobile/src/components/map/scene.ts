@@ -11,7 +11,7 @@ export interface Sign extends Point {
   marker?: MapMarker;
 }
 
-export interface PlacedSign extends Sign {
+interface PlacedSign extends Sign {
   /** In points from the middle of the frame. */
   box: Box;
 }
@@ -36,7 +36,7 @@ const SIDESTEPS = sort(
   ({ x, y }) => Math.hypot(x, y),
 );
 
-export const overlap = (a: Box, b: Box, gap = 0): boolean =>
+const overlap = (a: Box, b: Box, gap = 0): boolean =>
   a.left < b.left + b.width + gap &&
   b.left < a.left + a.width + gap &&
   a.top < b.top + b.height + gap &&

@@ -21,7 +21,7 @@ export const usePropertyCount = (query: PropertySearch, enabled = true) =>
     enabled,
   });
 
-export const propertyQuery = (id: string) => ({
+const propertyQuery = (id: string) => ({
   ...endpointQuery(getProperty, { params: { id } }),
   ...KEEP_OFFLINE,
 });
