@@ -73,7 +73,7 @@ export const Readout = memo(function Readout({ model, overview, ...pointed }: Re
       </View>
       <View className="flex-row flex-wrap">
         {readColumns(model).map(({ track, column }) => (
-          <View key={column} className="max-w-full flex-row items-center gap-1">
+          <View key={column} className="max-w-full flex-row flex-wrap items-center gap-x-1">
             <SeriesKey series={track.series} />
             <View style={roomFor(track)}>
               <Value track={track} column={column} {...pointed} />
