@@ -90,12 +90,12 @@ test('acceptance check 7: a deal entered in the console is pushed, and alerts on
 
   await button(office, 'Add deal').click();
   await expect(office.getByText(/already has this deal/)).toBeVisible();
-  await button(page, 'Watchlist & Alerts').click();
+  await page.getByRole('button', { name: 'Watchlist & Alerts' }).click();
   await expect(page.getByRole('tab', { name: 'Alerts (1)' })).toBeVisible();
   expect((await user.get('/alerts')).body.total).toBe(1);
   await expectAccessible(page);
 
-  await button(page, `Unread, ${body}`).click();
+  await page.getByRole('button', { name: `Unread, ${body}` }).click();
   await expect(page.getByRole('button', { name: /Report an error in the deal .* ₩2.4321B/ })).toBeAttached();
   await page.goBack();
   await expect(page.getByRole('tab', { name: 'Alerts', exact: true })).toBeVisible();

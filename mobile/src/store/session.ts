@@ -1,16 +1,17 @@
 import type { Session } from '@apt/contract/api/accounts';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
-import { secureStorage } from './secureStorage';
+import { persist } from 'zustand/middleware';
+import { jsonIn } from './deviceStore';
+import { tokenSafe } from './tokenSafe';
 
-interface SessionState {
+interface HeldSession {
   session: Session | null;
 }
 
-export const useSession = create<SessionState>()(
-  persist((): SessionState => ({ session: null }), {
+export const useSession = create<HeldSession>()(
+  persist((): HeldSession => ({ session: null }), {
     name: 'session',
-    storage: createJSONStorage(() => secureStorage),
+    storage: jsonIn(tokenSafe),
   }),
 );
 

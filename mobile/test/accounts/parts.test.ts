@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { callApi } from '@/lib/api/client';
 import { findAnswer, SHELF_LIMITS, shelveAnswer } from '@/lib/offline/answerShelf';
 import { reportForm } from '@/screens/reports/reportForm';
+import { createDeviceStore } from '@/store/deviceStore';
 import { installFakeApi } from '../support/fakeApi';
 import { fakeRoutes } from '../support/fakeRoutes';
 
@@ -70,4 +71,11 @@ it.each([
 ])('reads a report’s %s typed as %j', (field, typed, expected) => {
   const { success, data } = reportForm.shape[field].safeParse(typed);
   expect(success ? data : 'refused').toBe(expected);
+});
+
+it('starts with the defaults when what was stored cannot be read', async () => {
+  await AsyncStorage.setItem('damaged', '{"state":');
+  const store = createDeviceStore('damaged', { count: 3 });
+  await store.persist.rehydrate();
+  expect([store.persist.hasHydrated(), store.getState()]).toEqual([true, { count: 3 }]);
 });

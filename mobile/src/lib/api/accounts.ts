@@ -39,5 +39,5 @@ export function leaveAccount(): void {
 export const useDeleteAccount = () =>
   useMutation({ mutationFn: () => callApi(deleteAccount, {}), onSuccess: forgetUser });
 
-export const useSendMessage = () =>
+export const useWriteToSupport = () =>
   useMutation({ mutationFn: (body: NewMessage) => callApi(sendMessage, { body }) });

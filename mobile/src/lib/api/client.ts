@@ -13,13 +13,13 @@ import { useSession } from '@/store/session';
 const REQUEST_TIMEOUT_MS = 15_000;
 
 /** A set address wins. In development the backend runs beside Expo's server; the web build shares its origin. */
-function backendOrigin(): string {
+function serverAddress(): string {
   const { extra, hostUri } = Constants.expoConfig ?? {};
   if (typeof extra?.apiUrl === 'string') return extra.apiUrl.replace(/\/$/, '');
   return hostUri ? `http://${hostUri.replace(/:\d+$/, '')}:${extra?.apiPort ?? 3000}` : '';
 }
 
-export const http = axios.create({ baseURL: backendOrigin() + API_PREFIX, timeout: REQUEST_TIMEOUT_MS });
+export const http = axios.create({ baseURL: serverAddress() + API_PREFIX, timeout: REQUEST_TIMEOUT_MS });
 
 // Synchronous, so that a call carries the session of the moment at which it was made.
 http.interceptors.request.use(

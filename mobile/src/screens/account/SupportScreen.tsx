@@ -4,7 +4,7 @@ import { FormInput, goBack, Notice, Page, WideButton } from '@/components/ui';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useAccountText } from '@/i18n/account';
 import { useSignInText } from '@/i18n/signIn';
-import { useSendMessage } from '@/lib/api/accounts';
+import { useWriteToSupport } from '@/lib/api/accounts';
 import { refusalOf } from '@/lib/api/client';
 import { useUser } from '@/store/session';
 import { showToast } from '@/store/toast';
@@ -12,7 +12,7 @@ import { showToast } from '@/store/toast';
 export function SupportScreen() {
   const t = useAccountText();
   const signInText = useSignInText();
-  const sending = useSendMessage();
+  const sending = useWriteToSupport();
   const blank = { email: useUser()?.email ?? '', text: '' };
   const { control, handleSubmit, discardDraft } = useDraftForm(
     'support',
