@@ -23,29 +23,11 @@ import { undoImport } from '../../../usecase/imports/undoImport';
 import { listPartnerFeeds, releaseHeldFeed } from '../../../usecase/listings/partnerFeeds';
 import { route } from '../route';
 
-function toEnteredDeal({
-  id,
-  propertyId,
-  kind,
-  dealDate,
-  areaM2,
-  floor,
-  price,
-  monthlyRent,
-  cancelled,
-}: StoredDeal): EnteredDeal {
-  return {
-    id: String(id),
-    propertyId: String(propertyId),
-    kind,
-    dealDate,
-    areaM2,
-    floor,
-    price,
-    monthlyRent,
-    cancelled,
-  };
-}
+const toEnteredDeal = (deal: StoredDeal): EnteredDeal => {
+  const { id, propertyId, kind, dealDate, areaM2, floor, price, monthlyRent, cancelled } = deal;
+  const ids = { id: String(id), propertyId: String(propertyId) };
+  return { ...ids, kind, dealDate, areaM2, floor, price, monthlyRent, cancelled };
+};
 
 const toNamed = ({ id, name, address }: MergedProperties['kept']) => ({ id: String(id), name, address });
 
