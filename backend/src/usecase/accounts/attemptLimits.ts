@@ -9,7 +9,7 @@ import {
 import type { Services } from '../services';
 
 /** A carrier puts thousands of phones behind one address, so only limits that also name an email are tight. */
-export const ATTEMPT_LIMITS = {
+const ATTEMPT_LIMITS = {
   signInByAddress: 1000,
   signInByEmailAndAddress: 10,
   signInByEmail: 100,
