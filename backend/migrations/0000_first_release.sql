@@ -388,13 +388,13 @@ CREATE TABLE "lottery_unit_types" (
 	CONSTRAINT "lottery_unit_types_notice_no_unit_type_pk" PRIMARY KEY("notice_no","unit_type")
 );
 --> statement-breakpoint
-CREATE TABLE "price_index" (
+CREATE TABLE "price_indexes" (
 	"region_code" text NOT NULL,
 	"type" text NOT NULL,
 	"kind" text NOT NULL,
-	"month" text NOT NULL,
-	"log_level" double precision NOT NULL,
-	CONSTRAINT "price_index_region_code_type_kind_month_pk" PRIMARY KEY("region_code","type","kind","month")
+	"first_month" integer NOT NULL,
+	"log_levels" real[] NOT NULL,
+	CONSTRAINT "price_indexes_region_code_type_kind_pk" PRIMARY KEY("region_code","type","kind")
 );
 --> statement-breakpoint
 CREATE TABLE "price_models" (
@@ -599,6 +599,23 @@ CREATE TABLE "region_tallies" (
 	"deal_count" integer NOT NULL,
 	"tally" json NOT NULL,
 	CONSTRAINT "region_tallies_region_code_type_pk" PRIMARY KEY("region_code","type")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_months" (
+	"data_set" text NOT NULL,
+	"district_code" text NOT NULL,
+	"month" text NOT NULL,
+	"waiting" boolean NOT NULL,
+	"read_on" date,
+	CONSTRAINT "sync_months_data_set_district_code_month_pk" PRIMARY KEY("data_set","district_code","month")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_sources" (
+	"id" text PRIMARY KEY NOT NULL,
+	"status" text NOT NULL,
+	"problem" text,
+	"last_run_at" timestamp with time zone NOT NULL,
+	"last_success_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "data_versions" (
