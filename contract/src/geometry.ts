@@ -16,4 +16,3 @@ export const outline = z.discriminatedUnion('type', [polygon, multiPolygon]);
 export type Outline = z.infer<typeof outline>;
 
 export const pointOrOutline = z.discriminatedUnion('type', [point, polygon, multiPolygon]);
-export type PointOrOutline = z.infer<typeof pointOrOutline>;

@@ -30,11 +30,9 @@ export async function buildTiles(): Promise<void> {
   await run('node --import tsx backend/src/delivery/cli/main.ts tiles', { stdio: 'inherit' });
 }
 
-export const buildConsole = (): Promise<void> => buildIfStale('the console', 'console', 'npm run build');
-
 export async function buildSite(): Promise<void> {
   await Promise.all([
     buildTiles().then(() => buildIfStale('the app', 'mobile', 'expo export --platform web')),
-    buildConsole(),
+    buildIfStale('the console', 'console', 'npm run build'),
   ]);
 }

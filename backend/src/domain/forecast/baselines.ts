@@ -2,7 +2,7 @@ import type { Cohort } from './cohort';
 import type { Observation } from './variables';
 
 /** The share of one year's unusual change that the next year keeps. */
-export const DAMPING = 0.4;
+const DAMPING = 0.4;
 
 /** What an unusual change of 1 in the first year adds up to over some years. */
 export const fadingOver = (years: number): number => (1 - DAMPING ** years) / (1 - DAMPING);

@@ -68,7 +68,26 @@ export function dealRows(revision: number, edits: DealEdit[]): DraftRows {
   for (const { id, deal, outcome } of edits) {
     if (outcome !== 'added') endedIds.push(id);
     if (outcome === 'forgotten') continue;
-    lines.push([id, deal.propertyId, deal.areaM2, deal.dealDate, sizeOf(deal.areaM2), deal.price, deal.monthlyRent ?? NULL, deal.floor ?? NULL, deal.kind, flag(deal.cancelled), flag(deal.direct), flag(deal.renewal), flag(deal.share), flag(outcome === 'withdrawn'), deal.sightingId, `${revision}\n`].join('\t'));
+    lines.push(
+      [
+        id,
+        deal.propertyId,
+        deal.areaM2,
+        deal.dealDate,
+        sizeOf(deal.areaM2),
+        deal.price,
+        deal.monthlyRent ?? NULL,
+        deal.floor ?? NULL,
+        deal.kind,
+        flag(deal.cancelled),
+        flag(deal.direct),
+        flag(deal.renewal),
+        flag(deal.share),
+        flag(outcome === 'withdrawn'),
+        deal.sightingId,
+        `${revision}\n`,
+      ].join('\t'),
+    );
   }
   return { target: COPY_TARGET, lines: lines.join(''), endedIds };
 }
