@@ -36,7 +36,18 @@ function installIfStale() {
   writeFileSync(stamp, wanted);
 }
 
+/** npm passes SIGTERM to the shell in between, and Debian's dies without passing it on. */
+function stopWithNpm() {
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    process.kill(process.pid);
+  }, 250).unref();
+}
+
 requireSupportedNode();
+if (process.env.npm_lifecycle_event) stopWithNpm();
 installIfStale();
 
 const [script] = process.argv.splice(2, 1);

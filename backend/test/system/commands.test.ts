@@ -1,4 +1,5 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { afterAll, beforeAll, expect, it } from 'vitest';
@@ -68,4 +69,16 @@ it('makes an operator token, shows it once and keeps it', async () => {
 
   expect(server.output()).not.toContain(token);
   expect((await server.as(token).get('/admin/imports')).status).toBe(200);
+});
+
+it('stops when npm is told to', async () => {
+  await server.stop();
+  const npm = spawn('npm', ['run', 'api'], {
+    cwd: PROJECT_ROOT,
+    env: { ...process.env, ...state.environment },
+  });
+  let output = '';
+  npm.stdout.on('data', (text) => (output += text).includes('Ready at') && npm.kill());
+  await once(npm, 'close');
+  await expect(fetch(/Ready at (\S+)/.exec(output)[1])).rejects.toThrow();
 });

@@ -66,7 +66,7 @@ export async function serveCommand(options: ServeOptions): Promise<void> {
   console.log(`Ready at ${server.url}${options.site ? ' (the console is at /console)' : ''}`);
 
   await new Promise((resolve) => {
-    process.once('SIGINT', resolve).once('SIGTERM', resolve);
+    process.once('SIGINT', resolve).on('SIGTERM', resolve);
     options.until?.(server.url).then(resolve);
   });
   await server.close();
