@@ -139,3 +139,17 @@ it.each([
 ])('answers %s with %i', async (path, status) => {
   expect((await server.get(path)).status).toBe(status);
 });
+
+it('repeats an answer to callers with and without gzip, until an import changes it', async () => {
+  const read = async (encoding) => {
+    const address = `${server.url}/api/v1/properties/${property.id}/transactions`;
+    const reply = await fetch(address, { headers: { 'accept-encoding': encoding } });
+    return [reply.headers.get('content-encoding'), (await reply.json()).total];
+  };
+  const [, total] = await read('gzip');
+  expect(await read('gzip')).toEqual(['gzip', total]);
+  expect(await read('identity')).toEqual([null, total]);
+
+  await load(server, salesCsv([{ date: '2024-09-01' }]));
+  expect(await read('gzip')).toEqual(['gzip', total + 1]);
+});

@@ -5,7 +5,7 @@ import { parseOrRefuse, Refusal } from '../../domain/refusal';
 import { audited } from '../../usecase/console/auditLog';
 import type { Services } from '../../usecase/services';
 import { addressOf, identify, type Caller } from './access';
-import { sendJson } from './sendJson';
+import { encodeJson, keptJson, sendJson } from './jsonAnswers';
 
 export type Call<E extends Endpoint> = ParsedRequestOf<E> &
   Caller[E['access']] & { services: Services; request: Request; response: Response };
@@ -41,6 +41,7 @@ function refuseOtherDataset({ demo }: Services, request: Request): void {
 export function route<E extends Endpoint>(
   endpoint: E,
   handle: (call: Call<E>) => ResponseOf<E> | Promise<ResponseOf<E>>,
+  { isKept = false } = {},
 ): Route {
   const isAudited = endpoint.access === 'operator' && endpoint.method !== 'get';
   const action = `${endpoint.method.toUpperCase()} ${endpoint.path}`;
@@ -56,12 +57,19 @@ export function route<E extends Endpoint>(
       refuseOtherDataset(services, request);
       const input = parseRequest(endpoint, request);
       const answer = () => handle({ ...caller, ...input, services, request, response } as Call<E>);
+      if (isKept) return sendJson(response, await keptJson(services, request, answer));
       const reply = await (isAudited
         ? audited(services, { action, input, address: addressOf(request) }, answer)
         : answer());
       if (response.headersSent) return;
-      if (endpoint.response) sendJson(request, response.status(endpoint.status ?? 200), reply);
+      if (endpoint.response) sendJson(response.status(endpoint.status ?? 200), encodeJson(request, reply));
       else response.status(204).end();
     },
   };
 }
+
+/** For a public read whose answer depends on imported data alone, and not on the day. */
+export const keptRoute = <E extends Endpoint & { method: 'get'; access: 'public' }>(
+  endpoint: E,
+  handle: (call: Call<E>) => Promise<ResponseOf<E>>,
+): Route => route(endpoint, handle, { isKept: true });

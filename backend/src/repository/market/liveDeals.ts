@@ -1,10 +1,10 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { fromDayNumber, toMonthNumber } from '@apt/contract/dates';
 import { sizeOf } from '@apt/contract/sizes';
 import { DEAL_KINDS, type DealKind, type PropertyType } from '@apt/contract/vocabulary';
 import { oldestFirst, type DealsByKind, type TradedProperty } from '../../domain/market/deals';
 import type { Db } from '../../infrastructure/database/database';
-import { inBatches } from '../bulk';
+import { inBatches, isAnyOf } from '../bulk';
 import { deals } from '../schema/deals';
 import { properties } from '../schema/properties';
 
@@ -15,26 +15,22 @@ const MARKED = 4;
 const OFF_MARKET = 8;
 const SHARE = 16;
 
-const literal = (value: number): SQL => sql.raw(String(value));
-const packed = (bytes: SQL): SQL<Buffer> => sql`string_agg(${bytes}, null)`;
-
-const flags = sql`
-  case ${deals.kind} when 'sale' then 0 when 'lease' then 1 else 2 end
-  + case (case ${deals.kind} when 'sale' then ${deals.direct} else ${deals.renewal} end)
-      when true then ${literal(MARKED + OFF_MARKET)} when false then ${literal(MARKED)} else 0 end
-  + ${deals.share}::int * ${literal(SHARE)}`;
-
 /** One row a property, each column a run of binary numbers: the driver's cost is by the row and the field. */
-const packedColumns = {
-  propertyId: deals.propertyId,
-  ids: packed(sql`int4send(${deals.id})`),
-  days: packed(sql`int4send(${deals.dealDate} - date '1970-01-01')`),
-  areas: packed(sql`float8send(${deals.areaM2})`),
-  floors: packed(sql`int2send(coalesce(${deals.floor}, (${literal(NO_FLOOR)})::int2))`),
-  prices: packed(sql`int4send(${deals.price})`),
-  rents: packed(sql`int4send(coalesce(${deals.monthlyRent}, 0))`),
-  flags: packed(sql`int2send((${flags})::int2)`),
-};
+export const PACKED_COLUMNS = sql.raw(`
+  string_agg(int4send(id), null) as ids,
+  string_agg(int4send(deal_date - date '1970-01-01'), null) as days,
+  string_agg(float8send(area_m2), null) as areas,
+  string_agg(int2send(coalesce(floor, (${NO_FLOOR})::int2)), null) as floors,
+  string_agg(int4send(price), null) as prices,
+  string_agg(int4send(coalesce(monthly_rent, 0)), null) as rents,
+  string_agg(int2send((
+    case kind when 'sale' then 0 when 'lease' then 1 else 2 end
+    + case (case kind when 'sale' then direct else renewal end)
+        when true then ${MARKED + OFF_MARKET} when false then ${MARKED} else 0 end
+    + share::int * ${SHARE}
+  )::int2), null) as flags`);
+
+export type PackedDeals = Record<'ids' | 'days' | 'areas' | 'floors' | 'prices' | 'rents' | 'flags', Buffer>;
 
 const monthsByDay = new Map<number, number>();
 
@@ -44,8 +40,9 @@ function monthOfDay(day: number): number {
   return month;
 }
 
-function unpack(columns: Record<Exclude<keyof typeof packedColumns, 'propertyId'>, Buffer>): DealsByKind {
+export function unpackDeals(columns: PackedDeals | { ids: null }): DealsByKind {
   const byKind: DealsByKind = { sale: [], lease: [], monthly: [] };
+  if (!columns.ids) return byKind;
   const lists = DEAL_KINDS.map((kind) => byKind[kind]);
   for (let row = 0; row < columns.ids.length / 4; row++) {
     const day = columns.days.readInt32BE(row * 4);
@@ -75,18 +72,11 @@ export async function readLiveDeals(
   propertyIds: number[],
   kind?: DealKind,
 ): Promise<Map<number, DealsByKind>> {
-  const rows = await db
-    .select(packedColumns)
-    .from(deals)
-    .where(
-      and(
-        sql`${deals.propertyId} = any(${sql.param(propertyIds)}::int[])`,
-        sql`not ${deals.cancelled}`,
-        kind && eq(deals.kind, kind),
-      ),
-    )
-    .groupBy(deals.propertyId);
-  return new Map(rows.map((row) => [row.propertyId, unpack(row)]));
+  const { rows } = await db.execute<PackedDeals & { property_id: number }>(sql`
+    select property_id, ${PACKED_COLUMNS} from ${deals}
+    where ${and(isAnyOf(deals.propertyId, propertyIds), sql`not cancelled`, kind && eq(deals.kind, kind))}
+    group by property_id`);
+  return new Map(rows.map((row) => [row.property_id, unpackDeals(row)]));
 }
 
 /** A district's properties of one type with their live deals, read in statements short enough to share a connection. */

@@ -1,8 +1,10 @@
 import type { Trend } from '@apt/contract/api/trends';
 import type { DealKind } from '@apt/contract/vocabulary';
 import { sql } from 'drizzle-orm';
+import type { DealsByKind } from '../../domain/market/deals';
 import type { DrawnDeal } from '../../domain/trends/trend';
 import type { Db } from '../../infrastructure/database/database';
+import { PACKED_COLUMNS, unpackDeals, type PackedDeals } from '../market/liveDeals';
 import { announcedPrices } from '../schema/announced';
 import { deals } from '../schema/deals';
 
@@ -11,10 +13,11 @@ type TrendExtras = {
   announced: (Trend['announced'][number] & { size: number })[];
 };
 
-/** What a trend shows besides live deals, oldest first. */
-export async function readTrendExtras(db: Db, propertyId: number): Promise<TrendExtras> {
-  const { rows } = await db.execute<TrendExtras>(sql`
+/** A property's live and cancelled deals and its announced prices, oldest first, in one trip. */
+export async function readHistory(db: Db, propertyId: number): Promise<TrendExtras & { live: DealsByKind }> {
+  const { rows } = await db.execute<TrendExtras & PackedDeals>(sql`
     select
+      ${PACKED_COLUMNS},
       to_json(array(
         select json_build_object(
           'kind', kind, 'day', deal_date - date '1970-01-01',
@@ -27,6 +30,8 @@ export async function readTrendExtras(db: Db, propertyId: number): Promise<Trend
       to_json(array(
         select json_build_object('size', size, 'year', year, 'price', price)
         from ${announcedPrices} where property_id = ${propertyId} order by year
-      )) as announced`);
-  return rows[0]!;
+      )) as announced
+    from ${deals} where property_id = ${propertyId} and not cancelled`);
+  const { cancelled, announced } = rows[0]!;
+  return { live: unpackDeals(rows[0]!), cancelled, announced };
 }

@@ -1,12 +1,11 @@
 import type { FloorBand, Trend } from '@apt/contract/api/trends';
 import { isPricedByArea } from '@apt/contract/sizes';
 import type { DealKind, PropertyType } from '@apt/contract/vocabulary';
-import { byKind, markingMonth } from '../../domain/statistics/tally';
+import { markingMonth } from '../../domain/statistics/tally';
 import { buildTrend } from '../../domain/trends/trend';
-import { readLiveDeals } from '../../repository/market/liveDeals';
 import { readCoveredMonths, readIndices } from '../../repository/statistics/sources';
 import { readTallies } from '../../repository/statistics/tallies';
-import { readTrendExtras } from '../../repository/trends/sources';
+import { readHistory } from '../../repository/trends/sources';
 import { cachedUntilChanged } from '../figures/cached';
 import { requireProperty } from '../properties/catalogue';
 import type { Services } from '../services';
@@ -17,10 +16,7 @@ const DISTRICT_MARKETS_KEPT = 1000;
 
 const loadHistory = cachedUntilChanged(
   ['complexes', 'deals', 'announced'],
-  async ({ db }, id: number) => {
-    const [live, extras] = await Promise.all([readLiveDeals(db, [id]), readTrendExtras(db, id)]);
-    return { live: live.get(id) ?? byKind(() => []), ...extras };
-  },
+  ({ db }, id: number) => readHistory(db, id),
   PROPERTIES_KEPT,
 );
 

@@ -6,11 +6,11 @@ import {
 } from '@apt/contract/api/properties';
 import { findProperties } from '../../../usecase/properties/findProperties';
 import { describeProperty, pageSimilar, pageTransactions } from '../../../usecase/properties/propertyDetail';
-import { route } from '../route';
+import { keptRoute, route } from '../route';
 
 export const propertyRoutes = [
   route(searchProperties, ({ services, query }) => findProperties(services, query)),
-  route(getProperty, ({ services, params }) => describeProperty(services, params.id)),
-  route(listTransactions, ({ services, params, query }) => pageTransactions(services, params.id, query)),
+  keptRoute(getProperty, ({ services, params }) => describeProperty(services, params.id)),
+  keptRoute(listTransactions, ({ services, params, query }) => pageTransactions(services, params.id, query)),
   route(listSimilarProperties, ({ services, params, query }) => pageSimilar(services, params.id, query)),
 ];

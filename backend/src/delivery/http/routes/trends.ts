@@ -1,7 +1,7 @@
 import { getTrend } from '@apt/contract/api/trends';
 import { propertyTrend } from '../../../usecase/trends/propertyTrend';
-import { route } from '../route';
+import { keptRoute } from '../route';
 
 export const trendRoutes = [
-  route(getTrend, ({ services, params, query }) => propertyTrend(services, params.id, query)),
+  keptRoute(getTrend, ({ services, params, query }) => propertyTrend(services, params.id, query)),
 ];
