@@ -1,5 +1,5 @@
 import { DAY_MS, koreanDate } from '@apt/contract/dates';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCommonText } from '@/i18n/common';
 import { useFormat } from '@/i18n/format';
@@ -19,8 +19,7 @@ export interface Loadable<Data> {
 export function AgeMark({ updatedAt }: { updatedAt: number }) {
   const t = useCommonText();
   const format = useFormat();
-  const [shownAt] = useState(Date.now);
-  if (updatedAt === 0 || shownAt - updatedAt <= DAY_MS) return null;
+  if (updatedAt === 0 || Date.now() - updatedAt <= DAY_MS) return null;
   return (
     <View className="flex-row py-1">
       <Tag

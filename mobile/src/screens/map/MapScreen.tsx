@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ZoneSheet } from '@/components/development/ZoneSheet';
 import { MapView } from '@/components/map/MapView';
 import type { MapHandle, MapPosition, MapRegion } from '@/components/map/types';
-import { Icon, RoundButton, TAB_BAR, Tap, Text } from '@/components/ui';
+import { AgeMark, Icon, RoundButton, TAB_BAR, Tap, Text } from '@/components/ui';
 import { useMapText } from '@/i18n/map';
 import { useIsRestored } from '@/store/deviceStore';
 import { showLayer, useMapSettings } from '@/store/map';
@@ -46,7 +46,7 @@ function PriceMap() {
   const moveTo = useCallback((position: MapPosition) => map.current?.moveTo(position), []);
   const listUnplaced = useCallback((dong: UnplacedDong) => setList({ dong, open: true }), []);
   const closeList = useCallback(() => setList((shown) => ({ ...shown, open: false })), []);
-  const { prices, layers, markers, places } = useMarkers(region?.reach, moveTo, listUnplaced);
+  const { prices, layers, markers, places, dataUpdatedAt } = useMarkers(region?.reach, moveTo, listUnplaced);
   const place = places.find(({ key }) => key === selectedKey);
 
   const onRegionChange = useCallback((next: MapRegion) => {
@@ -108,6 +108,7 @@ function PriceMap() {
         >
           <MapHeader bounds={region?.visible} />
           <MapLegend prices={prices} layers={layers} />
+          <AgeMark updatedAt={dataUpdatedAt} />
         </View>
         {place ? (
           <PlaceCard marker={place} onClose={() => setSelectedKey(undefined)} />

@@ -19,7 +19,8 @@ export function useMarkers(
   const [format, colors, mapColors] = [useFormat(), useColors(), useMapColors()];
   const metric = useMapSettings((settings) => settings.metric);
   const shown = useMapSettings((settings) => settings.layers);
-  const prices = useDeferredValue(useMapPrices(viewport, { ...useFilters(), metric }).data);
+  const { data, dataUpdatedAt } = useMapPrices(viewport, { ...useFilters(), metric });
+  const prices = useDeferredValue(data);
   const layers = useDeferredValue(useMapLayers(shown, viewport));
 
   const priced = useMemo(
@@ -31,5 +32,5 @@ export function useMarkers(
     [layers, mapColors, format],
   );
   const markers = useMemo(() => [...priced, ...places], [priced, places]);
-  return { prices, layers, markers, places };
+  return { prices, layers, markers, places, dataUpdatedAt };
 }
