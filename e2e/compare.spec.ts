@@ -41,7 +41,10 @@ test('a similar complex is one tap from Compare, which has sizes, an index view 
   await page.goto(`/property/${id}`);
   await page.getByRole('button', { name: `Compare with ${b.name}` }).click();
   const chart = chartOf(page, a, b);
-  await expect(chart).toHaveAttribute('aria-label', /A: from ₩.*B: from ₩.*Gap \(A − B\)/);
+  await expect(chart).toHaveAttribute(
+    'aria-label',
+    new RegExp(`A ${a.name}: from ₩.*B ${b.name}: from ₩.*Gap \\(A − B\\)`),
+  );
 
   const { size } = a.sizes.find(({ mostTraded }) => !mostTraded);
   await page.getByRole('button', { name: 'Size of A' }).click();
@@ -57,5 +60,8 @@ test('a similar complex is one tap from Compare, which has sizes, an index view 
 
   await page.getByRole('radio', { name: 'From 100' }).click();
   await page.getByRole('radio', { name: '1Y' }).click();
-  await expect(chart).toHaveAttribute('aria-label', /A: from 100.*B: from 100/);
+  await expect(chart).toHaveAttribute(
+    'aria-label',
+    new RegExp(`A ${a.name}: from 100.*B ${b.name}: from 100`),
+  );
 });
