@@ -16,8 +16,9 @@ function ValueAxes({ frame: { panels, width, height } }: { frame: Frame }) {
   const format = useFormat();
   const colors = useColors();
   const font = { fontFamily: fontFamilies.regular, fontSize: AXIS_FONT_SIZE, fill: colors.secondary };
+  // A rule stops short of a minus sign, which would pass for its end.
   const rules = panels.flatMap(({ ticks, y }) =>
-    ticks.map((tick) => `M0 ${Math.floor(y(tick)) + 0.5}H${width}`),
+    ticks.map((tick) => `M0 ${Math.floor(y(tick)) + 0.5}H${tick < 0 ? width - AXIS_FONT_SIZE : width}`),
   );
   return (
     <Svg width={width + GUTTER} height={height + TIME_AXIS_HEIGHT} style={StyleSheet.absoluteFill}>
