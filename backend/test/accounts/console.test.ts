@@ -114,6 +114,23 @@ it('lists an import with its summary, undoes it, and logs both', async () => {
   });
 });
 
+it("loses no user's watch or report when an import is undone and loaded again", async () => {
+  const [watched, reported, unfollowed] = await importHomes(server, 3);
+  const user = await newUser(server);
+  await user.post('/watches', { propertyId: watched.id });
+  await user.post('/reports', { propertyId: reported.id, claimedPrice: 71_000 });
+
+  const [{ id }] = (await operator().get('/admin/imports')).body.items;
+  await operator().post(`/admin/imports/${id}/undo`);
+  expect(await dealsOf(watched)).toEqual([]);
+  expect((await server.get(`/properties/${unfollowed.id}`)).status).toBe(404);
+  expect((await user.get('/reports')).body.items).toMatchObject([{ propertyId: reported.id }]);
+
+  await server.upload(salesCsv([watched]));
+  expect(await dealsOf(watched)).toHaveLength(1);
+  expect((await user.get('/watches')).body.items).toMatchObject([{ propertyId: watched.id }]);
+});
+
 it('does not apply to real data a change that was meant for the demo', async () => {
   const [home] = await importHomes(server);
   const { status } = await fetch(`${server.url}/api/v1/admin/deals`, {

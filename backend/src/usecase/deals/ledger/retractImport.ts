@@ -1,8 +1,9 @@
-import { group } from 'd3-array';
+import { group, groups } from 'd3-array';
 import { NO_EVIDENCE, witness, type Sighting } from '../../../domain/complexes/sighting';
 import { appearancesIn } from '../../../domain/deals/sheet';
 import type { Statement } from '../../../domain/deals/statement';
 import { Refusal } from '../../../domain/refusal';
+import { followedAmong } from '../../../repository/accounts/followedProperties';
 import { readComplexLists } from '../../../repository/deals/sightings';
 import { deleteTestimony, listBooksOfImport, readSheets } from '../../../repository/deals/statements';
 import type { Publish } from '../../imports/importer';
@@ -13,7 +14,7 @@ import { openBook, type OpenBook } from './openBook';
 import { reviseBook } from './reviseBook';
 import { Revision } from './revision';
 
-/** Hears every other import again. A sighting that none has is dropped, unless a corrected deal rests on it. */
+/** Hears every other import again. A sighting that none has is dropped, unless a correction or a user's record rests on it. */
 async function sightingsWithout(
   importId: number,
   before: OpenBook,
@@ -34,7 +35,12 @@ async function sightingsWithout(
     sightings = witness(sightings, ofImport[0]!.asOf, appearancesIn(pages));
   }
   const corrected = new Set(before.corrections.map(({ sightingId }) => sightingId));
-  return sightings.filter(({ id, asOf }) => asOf || corrected.has(id));
+  const stands = ({ id, asOf }: Sighting) => asOf || corrected.has(id);
+  const vanishing = groups(sightings, ({ propertyId }) => propertyId).flatMap(([id, own]) =>
+    own.some(stands) ? [] : id,
+  );
+  const followed = await followedAmong(db, vanishing);
+  return sightings.filter((sighting) => stands(sighting) || followed.has(sighting.propertyId));
 }
 
 /** Leaves properties, deals and coverage as they would be had the import never been made. Needs the import lock. */
