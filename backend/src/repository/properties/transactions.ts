@@ -32,22 +32,26 @@ export async function readTransactions(
   const canSetRecord = sql`${!property.masked} and kind <> 'monthly' and ${setsPriceLevel}`;
   const newestFirst = sql`deal_date desc, size desc, coalesce(floor, 0) desc, price desc, monthly_rent desc, id desc`;
 
+  // All days before the page count as one, so that the history is never sorted.
   const { rows } = await db.execute<{ items: Transaction[] | null; total: number }>(sql`
-    with chosen as (
-      select * from (
-        select id, kind, deal_date, area_m2, size, floor, price, monthly_rent, cancelled, direct, renewal, share,
-          max(price) filter (where ${setsPriceLevel}) over (
-            partition by size, kind order by deal_date groups between unbounded preceding and 1 preceding
-          ) as earlier_peak
-        from ${deals} where ${history}
-      ) ${deals} where ${selected}
+    with page as (
+      select * from ${deals} where ${history} and ${selected} order by ${newestFirst} limit ${limit} offset ${cursor}
+    ), days as (
+      select size, kind, greatest(deal_date, (select min(deal_date) - 1 from page)) as deal_date,
+        count(*) filter (where ${selected}) as selected, max(price) filter (where ${setsPriceLevel}) as peak
+      from ${deals} where ${history} group by 1, 2, 3
+    ), peaks as materialized (
+      select size, kind, deal_date, max(peak) over (
+        partition by size, kind order by deal_date rows between unbounded preceding and 1 preceding
+      ) as earlier_peak
+      from days
     )
-    select (select count(*)::int from chosen) as total, json_agg(json_build_object(
+    select (select coalesce(sum(selected), 0)::int from days) as total, json_agg(json_build_object(
         'id', id::text, 'propertyId', ${String(property.id)}::text, 'kind', kind, 'dealDate', deal_date,
         'areaM2', area_m2, 'floor', floor, 'price', price, 'deposit', case when kind <> 'sale' then price end,
         'monthlyRent', monthly_rent, 'cancelled', cancelled, 'direct', direct, 'renewal', renewal, 'share', share,
         'recordHigh', (${canSetRecord} and price > earlier_peak) is true
       ) order by ${newestFirst}) as items
-    from (select * from chosen order by ${newestFirst} limit ${limit} offset ${cursor}) ${deals}`);
+    from page ${deals} join peaks using (size, kind, deal_date)`);
   return { items: rows[0]!.items ?? [], total: rows[0]!.total };
 }
