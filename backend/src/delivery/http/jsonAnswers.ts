@@ -41,14 +41,14 @@ const loadShelf = cachedUntilChanged(
     }),
 );
 
-/** Gives the same bytes for the same address until any data changes. */
+/** Gives the same bytes for the same address, until the database or what readers are shown from memory changes. */
 export async function keptJson(
-  services: Services,
+  { live, shown }: Record<'live' | 'shown', Services>,
   request: Request,
   read: () => unknown,
 ): Promise<JsonAnswer> {
-  const shelf = await loadShelf(services);
-  const key = `${request.headers['accept-encoding']} ${request.url}`;
+  const shelf = await loadShelf(live);
+  const key = `${await shown.versions.of(DATA_TOPICS)} ${request.headers['accept-encoding']} ${request.url}`;
   let answer = shelf.get(key);
   if (!answer) {
     answer = encodeJson(request, await read());

@@ -57,7 +57,7 @@ export function route<E extends Endpoint>(
       refuseOtherDataset(services, request);
       const input = parseRequest(endpoint, request);
       const answer = () => handle({ ...caller, ...input, services, request, response } as Call<E>);
-      if (isKept) return sendJson(response, await keptJson(services, request, answer));
+      if (isKept) return sendJson(response, await keptJson({ live, shown: services }, request, answer));
       const reply = await (isAudited
         ? audited(services, { action, input, address: addressOf(request) }, answer)
         : answer());

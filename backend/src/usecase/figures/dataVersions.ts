@@ -24,6 +24,7 @@ export function liveVersions(db: Db): DataVersions {
       if (!latest || performance.now() - checkedAt > RECHECK_MS) {
         checkedAt = performance.now();
         latest = readDataVersions(db).then(fixedVersions);
+        latest.catch(() => (latest = undefined));
       }
       return (await latest).of(topics);
     },
