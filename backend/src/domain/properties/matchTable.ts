@@ -73,18 +73,21 @@ export class MatchTable {
     const toKind = kindName ? fromKind + 1 : DEAL_KINDS.length;
     const type = filters.type ? PROPERTY_TYPES.indexOf(filters.type) : -1;
     const [thisYear, minSize] = [Number(today.slice(0, 4)), sizeOf(minArea)];
+    // A building that is not yet finished is of age 0.
+    const [minYear, maxYear] = [thisYear - maxAge, minAge > 0 ? thisYear - minAge : Infinity];
 
-    const chosen: number[] = [];
+    const chosen = new Int32Array(properties.length);
+    let total = 0;
     let unjudged = 0;
     for (let given = 0; given < properties.length; given++) {
       const at = properties === this.entries ? given : this.positions.get(properties[given]!)!;
-      const age = Math.max(0, thisYear - years[at]!);
-      if ((type >= 0 && types[at] !== type) || age < minAge || age > maxAge) continue;
+      const year = years[at]!;
+      if ((type >= 0 && types[at] !== type) || year < minYear || year > maxYear) continue;
       if (households[at]! < minHouseholds || households[at]! > maxHouseholds) continue;
       const own = at * KINDS;
       const end = firstRows[own + toKind]!;
       let row = firstRows[own + fromKind]!;
-      let isUnknown = (byHouseholds && isNaN(households[at]!)) || (byAge && isNaN(age));
+      let isUnknown = (byHouseholds && Number.isNaN(households[at])) || (byAge && Number.isNaN(year));
       if (byDeal && row === end) {
         // A traded property is known to lack a kind of deal, but one with no sale has no price to judge.
         if (filters.kind && firstRows[own] !== firstRows[own + DEAL_KINDS.length]) continue;
@@ -102,15 +105,19 @@ export class MatchTable {
         if (row === end) continue;
       }
       if (isUnknown) unjudged++;
-      else chosen.push(row);
+      else chosen[total++] = row;
     }
-    return { total: chosen.length, unjudged, matches: (sort, count) => this.ordered(chosen, sort, count) };
+    return {
+      total,
+      unjudged,
+      matches: (sort, count) => this.ordered(chosen.subarray(0, total), sort, count),
+    };
   }
 
-  private ordered(chosen: number[], sort: PropertySort = 'relevance', count = chosen.length): Match[] {
+  private ordered(chosen: Int32Array, sort: PropertySort = 'relevance', count = chosen.length): Match[] {
     const first =
       sort === 'relevance'
-        ? chosen.slice(0, count)
+        ? [...chosen.subarray(0, count)]
         : firstByKey(
             chosen,
             (this.sortKeys[sort] ??= column(this.rows, (match) => sortKey(match, sort))),

@@ -36,11 +36,12 @@ const ORDERS: Record<Order, Figure> = {
 export const sortKey = (match: Match, order: Order): number => ORDERS[order](match) ?? Infinity;
 
 /** The `count` rows with the lowest keys, in order. Most rows are dismissed by one comparison. */
-export function firstByKey(rows: number[], keys: ArrayLike<number>, count: number): number[] {
+export function firstByKey(rows: ArrayLike<number>, keys: ArrayLike<number>, count: number): number[] {
   const best = (some: number[]) => some.sort((a, b) => keys[a]! - keys[b]! || a - b).slice(0, count);
   let kept: number[] = [];
   let bar = Infinity;
-  for (const row of rows) {
+  for (let at = 0; at < rows.length; at++) {
+    const row = rows[at]!;
     if (keys[row]! > bar || kept.push(row) < 2 * count) continue;
     kept = best(kept);
     bar = keys[kept.at(-1)!]!;

@@ -2,9 +2,9 @@ import type { RegionStat, SubRegionStat } from '@apt/contract/api/statistics';
 import { fromMonthNumber } from '@apt/contract/dates';
 import { changePct, leaseRatio, roundToTenth } from '@apt/contract/ratios';
 import type { DealKind } from '@apt/contract/vocabulary';
-import { extent, range, sum } from 'd3-array';
+import { extent, range } from 'd3-array';
 import type { IndexByMonth } from './priceIndex';
-import { lengthOf, stateIn, type Sum, type Tally } from './tally';
+import { byKind, lengthOf, stateIn, type Sum, type Tally } from './tally';
 
 /** All that is known of one region, property type and kind. */
 export interface RegionRecord {
@@ -26,36 +26,55 @@ export function monthsOf({ kind, tally, listings }: RegionRecord, from = -Infini
   return first === undefined ? [] : range(Math.max(first, from), Math.min(last, to) + 1);
 }
 
+/** Spelt once, since a key that is put together for each month is slow to look up. */
+const SUMS_OF = byKind(
+  (kind) =>
+    ({
+      priced: `${kind}.priced`,
+      price: `${kind}.price`,
+      area: `${kind}.area`,
+      volume: `${kind}.volume`,
+    }) as const,
+);
+
 function figuresOver({ kind, tally }: RegionRecord, months: number[]) {
-  const withData = (...kinds: DealKind[]) =>
-    months.filter((month) => kinds.every((each) => stateIn(tally, each, month) !== 'missing'));
-  const total = (name: Sum, over: number[]) => sum(over, (month) => tally.sums[name][month - tally.first]);
-  const meanPrice = (of: DealKind) => {
-    const count = total(`${of}.priced`, withData(of));
-    return count > 0 ? Math.round(total(`${of}.price`, withData(of)) / count) : null;
+  const withData = (of: DealKind, among = months) =>
+    among.filter((month) => stateIn(tally, of, month) !== 'missing');
+  const total = (name: Sum, over: number[]) =>
+    over.reduce((soFar, month) => soFar + (tally.sums[name][month - tally.first] ?? 0), 0);
+  const meanPrice = (of: DealKind, over: number[]) => {
+    const count = total(SUMS_OF[of].priced, over);
+    return count > 0 ? Math.round(total(SUMS_OF[of].price, over) / count) : null;
   };
-  const own = withData(kind);
-  const paired = withData('sale', 'lease');
-  const areaM2 = total(`${kind}.area`, own) / 100;
+  const [own, leased] = [withData(kind), withData('lease')];
+  const paired = withData('sale', leased);
+  const { area, price, volume } = SUMS_OF[kind];
+  const areaM2 = total(area, own) / 100;
   return {
-    avgPrice: meanPrice(kind),
-    pricePerM2: areaM2 > 0 ? roundToTenth(total(`${kind}.price`, own) / areaM2) : null,
-    leasePrice: meanPrice('lease'),
+    avgPrice: meanPrice(kind, own),
+    pricePerM2: areaM2 > 0 ? roundToTenth(total(price, own) / areaM2) : null,
+    leasePrice: meanPrice('lease', leased),
     leaseRatio: leaseRatio(total('paired.lease', paired), total('paired.sale', paired)),
-    dealVolume: own.length > 0 ? total(`${kind}.volume`, own) : null,
+    dealVolume: own.length > 0 ? total(volume, own) : null,
   };
 }
 
 const indexIn = ({ kind, tally, index }: RegionRecord, month: number | undefined): number | null =>
   month === undefined || stateIn(tally, kind, month) === 'missing' ? null : (index.get(month) ?? null);
 
-export function monthFigures(record: RegionRecord, month: number): Omit<RegionStat, 'regionCode'> {
+export function monthFigures(regionCode: string, record: RegionRecord, month: number): RegionStat {
   const state = stateIn(record.tally, record.kind, month);
   const priceIndex = indexIn(record, month);
+  const { avgPrice, pricePerM2, leasePrice, leaseRatio, dealVolume } = figuresOver(record, [month]);
   return {
+    regionCode,
     month: fromMonthNumber(month),
     state,
-    ...figuresOver(record, [month]),
+    avgPrice,
+    pricePerM2,
+    leasePrice,
+    leaseRatio,
+    dealVolume,
     priceIndex,
     changePct: state === 'provisional' ? null : changePct(indexIn(record, month - 1), priceIndex),
     listingVolume: record.listings.get(month) ?? null,

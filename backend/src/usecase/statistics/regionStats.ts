@@ -41,7 +41,7 @@ const loadMonths = cachedUntilChanged(
     const [record] = await readRecords(services, [regionCode], type, kind);
     const marked = markingMonth(record!.tally, kind);
     return {
-      months: monthsOf(record!).map((month) => ({ regionCode, ...monthFigures(record!, month) })),
+      months: monthsOf(record!).map((month) => monthFigures(regionCode, record!, month)),
       markedFrom: marked === null ? null : fromMonthNumber(marked),
     };
   },
