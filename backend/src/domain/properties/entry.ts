@@ -2,6 +2,7 @@ import type { Headline, LatestDeal, PropertySummary } from '@apt/contract/api/pr
 import { changePct } from '@apt/contract/ratios';
 import { DEAL_KINDS, type DealKind, type PropertyType } from '@apt/contract/vocabulary';
 import { descending } from 'd3-array';
+import type { SizeFigures } from '../market/sizeFigures';
 import { spellingsOf, type RegionDirectory } from '../regions/directory';
 import { provinceCodeOf } from '../regions/region';
 import { toSearchText, type SearchText } from '../search/searchText';
@@ -23,32 +24,8 @@ export interface PropertyFacts {
   schoolDistrictId: string | null;
 }
 
-export interface SizeFacts {
-  size: number;
-  mostTraded: boolean;
-  asOf: string;
-  saleCount: number;
-  leaseCount: number;
-  monthlyCount: number;
-  latestSalePrice: number | null;
-  latestSaleDate: string | null;
-  latestSaleFloor: number | null;
-  latestSaleDirect: boolean | null;
+export interface SizeFacts extends Omit<SizeFigures, 'propertyId'> {
   latestSaleWhole: LatestDeal['whole'];
-  latestLeasePrice: number | null;
-  latestLeaseRenewal: boolean | null;
-  latestLeaseDate: string | null;
-  latestMonthlyDeposit: number | null;
-  latestMonthlyRent: number | null;
-  latestMonthlyDate: string | null;
-  peakPrice: number | null;
-  peakDate: string | null;
-  marketPrice: number | null;
-  marketLow: number | null;
-  marketHigh: number | null;
-  leasePrice: number | null;
-  leaseRatio: number | null;
-  yearChangePct: number | null;
 }
 
 /** A property as Search, the map and Property Detail read it from memory. */
