@@ -110,7 +110,13 @@ test('nothing of the demo is left on the device after the first import', async (
 
   await server.upload(salesCsv([{}]));
   await button(page, 'Watch').click();
-  await expect(page.getByText(/Real data has arrived/)).toBeVisible();
+  // The map opens as on a first launch, and its own notice must leave this one standing.
+  await expect
+    .poll(async () => (await page.getByRole('alert').allTextContents()).sort())
+    .toEqual([
+      expect.stringMatching(/^Location is not allowed/),
+      expect.stringMatching(/^Real data has arrived/),
+    ]);
   await expect(page.getByText(/^Demo data/)).toBeHidden();
   await expect(page.getByText(name)).toHaveCount(0);
   for (const trace of [name, user.credentials.email]) expect(await onDevice(page)).not.toContain(trace);

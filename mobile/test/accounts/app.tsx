@@ -21,7 +21,7 @@ import { usePreferences } from '@/store/preferences';
 import { useReportQueue } from '@/store/reportQueue';
 import { useSession } from '@/store/session';
 import { useSignInPrompt } from '@/store/signInPrompt';
-import { hideToast } from '@/store/toast';
+import { useToasts } from '@/store/toast';
 import { installFakeApi } from '../support/fakeApi';
 import { transaction } from '../support/fakeRecords';
 import { openSession, PASSWORD } from '../support/fakeRoutes';
@@ -76,7 +76,7 @@ export async function closeApp() {
   screen.unmount();
   const disk = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   queryClient.clear();
-  hideToast();
+  useToasts.setState({ toasts: [] });
   onlineManager.setOnline(true);
   await useReportQueue.setState({ queue: [] });
   await AsyncStorage.multiSet(disk);
@@ -111,7 +111,7 @@ export function freshInstall() {
     useSession.setState({ session: null });
     useSignInPrompt.setState({ open: false }, true);
     drafts.clear();
-    hideToast();
+    useToasts.setState({ toasts: [] });
   });
   afterEach(async () => {
     cleanup();

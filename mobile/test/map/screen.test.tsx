@@ -5,7 +5,7 @@ import { StaticMapView } from '@/components/map/StaticMapView';
 import { MapScreen } from '@/screens/map/MapScreen';
 import { setFilters } from '@/store/filters';
 import { useMapSettings } from '@/store/map';
-import { hideToast, useToast } from '@/store/toast';
+import { useToasts } from '@/store/toast';
 import { installFakeApi } from '../support/fakeApi';
 import { renderInApp } from '../support/render';
 import { router } from 'expo-router';
@@ -64,7 +64,7 @@ let api;
 beforeEach(() => {
   jest.useFakeTimers();
   setFilters({});
-  hideToast();
+  useToasts.setState({ toasts: [] });
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ status: 'denied' });
   api = installFakeApi();
   api.on(getMapPrices, ({ query: { zoom, metric, type } }) => ({
@@ -81,7 +81,7 @@ beforeEach(() => {
 
 it('opens on the nation when location is denied, and zooms into a bubble', async () => {
   await openMap({ position: null });
-  expect(useToast.getState().toast.message).toMatch('Location is not allowed');
+  expect(useToasts.getState().toasts[0].message).toMatch('Location is not allowed');
   await press(/^Seoul, ₩3.88B, ▼ 2.5%/);
   expect(useMapSettings.getState().position).toMatchObject({ zoom: 11, lng: expect.closeTo(HERE.lng) });
 });
@@ -148,6 +148,6 @@ it.each([
   await press('Locate me');
   await pass(3000);
   expect(useMapSettings.getState().position.lng).toBeCloseTo(lng);
-  expect(useToast.getState().toast?.message).toEqual(toast);
+  expect(useToasts.getState().toasts[0]?.message).toEqual(toast);
   expect(screen.queryAllByText('You are here')).toHaveLength(toast ? 0 : 1);
 });

@@ -1,13 +1,15 @@
 import { MutationCache, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import { isCancel } from 'axios';
 import { useCommonText } from '@/i18n/common';
-import { hideToast, showToast, useToast } from '@/store/toast';
+import { hideToast, showToast } from '@/store/toast';
 import { refusalOf } from './client';
 
 const t = useCommonText.now;
 
-export const offerRetry = (message: string, retry: () => unknown): void =>
-  showToast(message, { label: t('retry'), onPress: retry });
+const FAILED_CHANGE = 'failed change';
+
+export const offerRetry = (message: string, retry: () => unknown, subject?: string): void =>
+  showToast(message, { subject, action: { label: t('retry'), onPress: retry } });
 
 const mayPass = (error: unknown): boolean => !refusalOf(error) && !isCancel(error);
 
@@ -22,14 +24,14 @@ export const queryClient: QueryClient = new QueryClient({
   }),
   mutationCache: new MutationCache({
     // Once the user has tried again by hand, the old offer would send the same thing twice.
-    onMutate() {
-      if (useToast.getState().toast?.action?.label === t('retry')) hideToast();
-    },
+    onMutate: () => hideToast(FAILED_CHANGE),
     onError(error, variables, _before, mutation) {
       if (!mayPass(error)) return;
       // Another failure comes back to this handler.
-      offerRetry(t(onlineManager.isOnline() ? 'sendFailed' : 'offlineNotSent'), () =>
-        mutation.execute(variables).catch(() => {}),
+      offerRetry(
+        t(onlineManager.isOnline() ? 'sendFailed' : 'offlineNotSent'),
+        () => mutation.execute(variables).catch(() => {}),
+        FAILED_CHANGE,
       );
     },
   }),

@@ -12,6 +12,7 @@ import { offerRetry, queryClient } from '../api/queryClient';
 import { uniqueId } from '../uniqueId';
 
 const RESEND_MS = 30_000;
+const PROGRESS = 'report delivery';
 const t = useReportText.now;
 
 export type Delivery = { outcome: 'sent' | 'queued' } | { outcome: 'refused'; code: string };
@@ -39,7 +40,7 @@ async function deliver({ requestId, report }: QueuedReport): Promise<Delivery> {
   try {
     showAsSent(await callApi(submitReport, { body: { ...report, requestId } }));
     dropFromQueue(requestId);
-    showToast(t('sent'));
+    showToast(t('sent'), { subject: PROGRESS });
     return { outcome: 'sent' };
   } catch (error) {
     const refusal = refusalOf(error);
@@ -64,8 +65,7 @@ async function sendQueue(): Promise<void> {
     if (delivery.outcome === 'refused') {
       setRefusal(queued.requestId, delivery.code);
       showToast(t('refusedToast', { name: queued.propertyName }), {
-        label: t('view'),
-        onPress: () => router.navigate('/reports'),
+        action: { label: t('view'), onPress: () => router.navigate('/reports') },
       });
     }
   }
@@ -83,8 +83,8 @@ export async function sendOrQueue(draft: {
   // The form is still open, and shows the reason beside what was typed.
   if (delivery.outcome === 'refused') dropFromQueue(queued.requestId);
   if (delivery.outcome === 'queued') {
-    if (onlineManager.isOnline()) offerRetry(t('queuedAfterFailure'), sendQueue);
-    else showToast(t('queuedOffline'));
+    if (onlineManager.isOnline()) offerRetry(t('queuedAfterFailure'), sendQueue, PROGRESS);
+    else showToast(t('queuedOffline'), { subject: PROGRESS });
   }
   return delivery;
 }

@@ -12,10 +12,13 @@ const t = useNewsText.now;
 const MAP_ZOOM: Record<number, number> = { 2: 10, 5: 13, 10: 15 };
 
 export function setSaved(story: NewsStory, saved: boolean): void {
-  if (saved)
-    return showToast(saveStory(story) ? t('savedToast') : t('savedFull', { count: MAX_SAVED_STORIES }));
-  unsaveStory(story);
-  showToast(t('unsavedToast'), { label: t('undo'), onPress: () => saveStory(story) });
+  const subject = 'saved stories';
+  if (saved) {
+    showToast(saveStory(story) ? t('savedToast') : t('savedFull', { count: MAX_SAVED_STORIES }), { subject });
+  } else {
+    unsaveStory(story);
+    showToast(t('unsavedToast'), { subject, action: { label: t('undo'), onPress: () => saveStory(story) } });
+  }
 }
 
 /** Where there is no share sheet, as in most desktop browsers, the link is copied. */
