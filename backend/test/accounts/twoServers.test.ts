@@ -1,4 +1,6 @@
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { spawnServer } from '../support/commands';
 import { salesCsv } from '../support/dealFiles';
 import { scratchState } from '../support/scratchState';
@@ -28,12 +30,27 @@ describe.skipIf(skipped)(`two servers on one PostgreSQL${skipped}`, () => {
     expect((await onFirst.get('/watches')).status).toBe(401);
   });
 
-  it('share rate limits', async () => {
+  it('share the limit on sign-ins', async () => {
     const guess = { email: 'someone@example.com', password: 'a guess' };
     const replies = await Promise.all(
       Array.from({ length: 14 }, (_, turn) => servers[turn % 2].post('/auth/signin', guess)),
     );
     expect([countOf(401, replies), countOf(429, replies)]).toEqual([10, 4]);
+  });
+
+  it('share the request rate, and answer again after its window', async () => {
+    const [first, second] = await Promise.all(
+      [1, 2].map(() => spawnServer({ ...state.environment, REQUESTS_PER_SECOND: '5' })),
+    );
+    onTestFinished(() => Promise.all([first.stop(), second.stop()]));
+    const allowed = await Promise.all(Array.from({ length: 50 }, () => first.get('/health')));
+    expect(countOf(200, allowed)).toBe(50);
+
+    // Too seldom for the second server's own count to refuse any.
+    const seldom = { interval: 500, timeout: 20_000 };
+    const statusOnSecond = async () => (await second.get('/health')).status;
+    await expect.poll(statusOnSecond, seldom).toBe(429);
+    await expect.poll(statusOnSecond, seldom).toBe(200);
   });
 
   it('share the limits on watches and reports', async () => {
@@ -45,6 +62,23 @@ describe.skipIf(skipped)(`two servers on one PostgreSQL${skipped}`, () => {
     expect([countOf(201, await Promise.all(watches)), countOf(201, await Promise.all(reports))]).toEqual([
       50, 1,
     ]);
+  });
+
+  it('give each run of a job to one of them', async () => {
+    let runs = 0;
+    const schedulers = [1, 2].map(() =>
+      fork(new URL('../support/tickingScheduler.ts', import.meta.url), {
+        execArgv: ['--import', 'tsx'],
+        env: { ...process.env, ...state.environment },
+      }),
+    );
+    onTestFinished(() => schedulers.forEach((scheduler) => scheduler.kill()));
+    await Promise.all(schedulers.map((scheduler) => once(scheduler, 'message')));
+
+    const began = Date.now();
+    for (const scheduler of schedulers) scheduler.on('message', () => runs++).send('start');
+    await expect.poll(() => runs, { timeout: 60_000 }).toBeGreaterThanOrEqual(6);
+    expect(runs).toBeLessThanOrEqual(Math.ceil((Date.now() - began) / 1000));
   });
 
   it('push from one what the other wrote, and share the acknowledgement', async () => {

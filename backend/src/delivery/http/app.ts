@@ -13,7 +13,8 @@ import { limitRequestRate } from './requestRate';
 const parseQuery = (query: string | null): object =>
   Object.fromEntries(Object.entries(parse(query ?? '')).filter(([, value]) => value !== ''));
 
-export function createApp({ log, settings }: Services, api: RequestHandler, site?: RequestHandler): Express {
+export function createApp(services: Services, api: RequestHandler, site?: RequestHandler): Express {
+  const { log, settings } = services;
   const app = express().set('query parser', parseQuery).set('trust proxy', settings.TRUST_PROXY);
   // A phone on the same network reaches the server over plain HTTP.
   app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
@@ -22,7 +23,7 @@ export function createApp({ log, settings }: Services, api: RequestHandler, site
   app.use(
     API_PREFIX,
     cors({ maxAge: 86_400, exposedHeaders: [DEMO_HEADER] }),
-    limitRequestRate(settings),
+    limitRequestRate(services),
     api,
   );
   if (site) app.use(site);

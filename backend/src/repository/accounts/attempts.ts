@@ -5,15 +5,15 @@ import { attemptCounts } from '../schema/accounts';
 export type AttemptCount = typeof attemptCounts.$inferSelect;
 
 /** One statement, so that concurrent attempts on any server each get their own number. */
-export async function countAttempt(db: Db, key: string, now: Date, resetsAt: Date): Promise<AttemptCount> {
+export async function countAttempts(db: Db, added: AttemptCount, now: Date): Promise<AttemptCount> {
   const lapsed = lte(attemptCounts.resetsAt, now);
   const [count] = await db
     .insert(attemptCounts)
-    .values({ key, attempts: 1, resetsAt })
+    .values(added)
     .onConflictDoUpdate({
       target: attemptCounts.key,
       set: {
-        attempts: sql`case when ${lapsed} then 1 else ${attemptCounts.attempts} + 1 end`,
+        attempts: sql`excluded.attempts + case when ${lapsed} then 0 else ${attemptCounts.attempts} end`,
         resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${attemptCounts.resetsAt} end`,
       },
     })

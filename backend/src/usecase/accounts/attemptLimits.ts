@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { TooManyAttempts } from '../../domain/refusal';
 import {
-  countAttempt,
+  countAttempts,
   findAttemptCount,
   uncountAttempts,
   type AttemptCount,
@@ -24,7 +24,7 @@ const WINDOW_MS = 15 * 60_000;
 export type Allowance = [limit: keyof typeof ATTEMPT_LIMITS, ...subject: string[]];
 
 /** Hashed, so that the table lists no emails or addresses. */
-const keyOf = (allowance: Allowance): string => hash('sha256', allowance.join(' '), 'base64url');
+export const countKeyOf = (parts: string[]): string => hash('sha256', parts.join(' '), 'base64url');
 
 const refusalUntil = ({ resetsAt }: AttemptCount, now: Date) =>
   new TooManyAttempts(Math.ceil((resetsAt.getTime() - now.getTime()) / 1000));
@@ -32,17 +32,22 @@ const refusalUntil = ({ resetsAt }: AttemptCount, now: Date) =>
 /** Counts against each in turn and stops at the first that is spent, so one address cannot use up an email's. */
 export async function spendAttempt(services: Services, ...allowances: Allowance[]): Promise<void> {
   const now = services.now();
+  const resetsAt = new Date(now.getTime() + WINDOW_MS);
   for (const allowance of allowances) {
-    const count = await countAttempt(services.db, keyOf(allowance), now, new Date(now.getTime() + WINDOW_MS));
+    const count = await countAttempts(
+      services.db,
+      { key: countKeyOf(allowance), attempts: 1, resetsAt },
+      now,
+    );
     if (count.attempts > ATTEMPT_LIMITS[allowance[0]]) throw refusalUntil(count, now);
   }
 }
 
 export const refundAttempt = ({ db }: Services, ...allowances: Allowance[]): Promise<void> =>
-  uncountAttempts(db, allowances.map(keyOf));
+  uncountAttempts(db, allowances.map(countKeyOf));
 
 export async function refuseIfSpent(services: Services, allowance: Allowance): Promise<void> {
   const now = services.now();
-  const count = await findAttemptCount(services.db, keyOf(allowance), now);
+  const count = await findAttemptCount(services.db, countKeyOf(allowance), now);
   if (count && count.attempts >= ATTEMPT_LIMITS[allowance[0]]) throw refusalUntil(count, now);
 }
