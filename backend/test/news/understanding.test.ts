@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
-import { parse } from 'csv-parse/sync';
+import { csvParse } from 'd3-dsv';
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
 import { Gazetteer } from '../../src/domain/news/gazetteer';
@@ -134,7 +134,7 @@ describeOnRealData("among Seoul's complexes", () => {
   it('an offering elsewhere is seldom taken for one of them', () => {
     const { gazetteer } = readTables(realFile('seoul'));
     const notices = iconv.decode(gunzipSync(readFileSync(realFile('seoul/lottery/notices.csv.gz'))), 'cp949');
-    const elsewhere = parse(notices, { columns: true }).filter((notice) => notice.공급지역명 !== '서울');
+    const elsewhere = csvParse(notices).filter((notice) => notice.공급지역명 !== '서울');
     expect(elsewhere).toHaveLength(2020);
     expect(elsewhere.filter((notice) => gazetteer.locate(notice.주택명).propertyIds.length > 0)).toHaveLength(
       6,

@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { fromMonthNumber, toMonthNumber } from '@apt/contract/dates';
 import { isoMonth } from '@apt/contract/fields';
@@ -62,7 +62,7 @@ async function reportPrices(services: Services, options: Options): Promise<void>
 async function reportIndex(services: Services, folder: string): Promise<void> {
   const file = path.join(fromWorkingFolder(folder), 'reference/official-seoul-deal-index.csv');
   if (!existsSync(file)) return console.log(`Index: not compared, as there is no ${file}\n`);
-  const { months, meanGap } = await compareWithOfficialIndex(services, readFileSync(file, 'utf8'));
+  const { months, meanGap } = await compareWithOfficialIndex(services, file);
   console.log(`Index: Seoul's 12-month log changes against the official index, over ${months} months`);
   console.log(`  Mean absolute difference ${fixed(meanGap, 4)}\n`);
 }

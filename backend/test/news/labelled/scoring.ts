@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { parse } from 'csv-parse/sync';
 import { cross, sort } from 'd3-array';
+import { csvParse, tsvParse } from 'd3-dsv';
 import { Gazetteer } from '../../../src/domain/news/gazetteer';
 import { StoryGrouper } from '../../../src/domain/news/storyGrouper';
 import { tagArticle } from '../../../src/domain/news/tags';
@@ -13,10 +13,8 @@ import { readFeedItems } from '../../../src/infrastructure/feeds/newsFeed';
 type Row = Record<string, string>;
 type Half = 'tuning' | 'held out';
 
-const readTable = (file: string | URL, options: object): Row[] =>
-  parse(readFileSync(file), { columns: true, ...options });
-const readLabels = (name: string) =>
-  readTable(new URL(name, import.meta.url), { delimiter: '\t', quote: false });
+const readText = (file: string | URL): string => new TextDecoder().decode(readFileSync(file));
+const readLabels = (name: string): Row[] => tsvParse(readText(new URL(name, import.meta.url)));
 const listOf = (cell = ''): string[] => cell.split(',').filter(Boolean);
 const halfOf = (id?: string): Half => (Number(id) % 2 === 0 ? 'tuning' : 'held out');
 
@@ -41,18 +39,16 @@ function compareTags(rows: Row[], found: (row: Row) => string[], labelled: (row:
 /** Every region of Korea and the real complexes of Seoul, with all their look-alikes. */
 export function readTables(seoulFolder: string) {
   const regions = new RegionDirectory(regionsOfAtlas(readBundledAtlas()).regions);
-  const complexes = readTable(path.join(seoulFolder, 'complexes/apartments.csv'), { bom: true }).map(
-    (row, id) => {
-      const dong = regions.fromAddress(row.region!)!;
-      return {
-        id,
-        name: row.name!,
-        regionCode: dong.code,
-        dongName: dong.name,
-        households: Number(row.households),
-      };
-    },
-  );
+  const complexes = csvParse(readText(path.join(seoulFolder, 'complexes/apartments.csv'))).map((row, id) => {
+    const dong = regions.fromAddress(row.region!)!;
+    return {
+      id,
+      name: row.name!,
+      regionCode: dong.code,
+      dongName: dong.name,
+      households: Number(row.households),
+    };
+  });
   return { regions, complexes, gazetteer: new Gazetteer(regions.all, complexes) };
 }
 
