@@ -39,5 +39,5 @@ it('finds what a plain search finds, however articles and their edits arrive', (
         );
       },
     ),
-    { numRuns: 500 },
+    { seed: 1, numRuns: 500 },
   ));
