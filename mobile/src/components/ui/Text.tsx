@@ -5,7 +5,7 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
-import type { ColorRole } from '@/theme/colors';
+import { colorSchemes, type ColorRole } from '@/theme/colors';
 import {
   fontFamilies,
   MAX_FONT_SCALE,
@@ -14,7 +14,7 @@ import {
   type FontWeight,
   type TextVariant,
 } from '@/theme/typography';
-import { useColors } from '@/theme/useColors';
+import { useScheme } from '@/theme/useColors';
 import { BROWSER_FONT_SCALE } from '@/theme/useFontScale';
 
 export interface TextProps extends NativeTextProps {
@@ -32,6 +32,25 @@ const { base } = StyleSheet.create<{ base: TextStyle }>({
 /** For the fallback font. */
 const WEB_WEIGHTS = { regular: '400', strong: '600', heavy: '800' } as const;
 
+const stylesOf = <Key extends string, Value>(
+  values: Record<Key, Value>,
+  style: (value: Value, key: Key) => TextStyle,
+) =>
+  StyleSheet.create(
+    Object.fromEntries(Object.entries<Value>(values).map(([key, value]) => [key, style(value, key as Key)])),
+  ) as Record<Key, TextStyle>;
+
+// Made once: on the web they become classes, which cost far less than a style on each element.
+const SIZES = stylesOf(typeScale, ({ fontSize, lineHeight }) => ({ fontSize, lineHeight }));
+const WEIGHTS = stylesOf(fontFamilies, (fontFamily, weight) => ({
+  fontFamily,
+  ...(Platform.OS === 'web' && { fontWeight: WEB_WEIGHTS[weight] }),
+}));
+const INKS = {
+  light: stylesOf(colorSchemes.light, (color) => ({ color })),
+  dark: stylesOf(colorSchemes.dark, (color) => ({ color })),
+};
+
 function enlarged({ fontSize = 0, lineHeight = 0 }: TextStyle, scale: number): TextStyle {
   return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
 }
@@ -44,15 +63,7 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const colors = useColors();
-  const { fontSize, lineHeight } = typeScale[variant];
-  const look = {
-    fontSize,
-    lineHeight,
-    fontFamily: fontFamilies[weight],
-    fontWeight: Platform.OS === 'web' ? WEB_WEIGHTS[weight] : undefined,
-    color: colors[color],
-  };
+  const look = [SIZES[variant], WEIGHTS[weight], INKS[useScheme()][color]];
   const largest = maxFontSizeMultiplier ?? SCALE_LIMITS[variant] ?? MAX_FONT_SCALE;
   const scale = props.allowFontScaling === false ? 1 : Math.min(BROWSER_FONT_SCALE, largest);
   return (

@@ -2,7 +2,13 @@ import { useLayoutEffect, useRef } from 'react';
 
 const lettersOf = (text: string): string => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 
-const textOf = (node: Node): string => node.nodeValue ?? ` ${Array.from(node.childNodes, textOf).join('')} `;
+function wordsShownBy(control: HTMLElement): string {
+  const texts = document.createTreeWalker(control, NodeFilter.SHOW_TEXT);
+  let shown = '';
+  while (texts.nextNode()) shown += ` ${texts.currentNode.nodeValue}`;
+  // Icons are private-use characters.
+  return shown.replace(/[\s\p{Co}]+/gu, ' ').trim();
+}
 
 /** Voice control finds a control by the words that it shows (WCAG 2.5.3), so they follow a label that lacks them. */
 export function useControlName(label?: string) {
@@ -11,11 +17,8 @@ export function useControlName(label?: string) {
     if (label === undefined) return;
     const control = ref.current!;
     const name = () => {
-      // Icons are private-use characters.
-      const shown = textOf(control)
-        .replace(/[\s\p{Co}]+/gu, ' ')
-        .trim();
-      control.ariaLabel = lettersOf(label).includes(lettersOf(shown)) ? label : `${label}: ${shown}`;
+      const saysAll = lettersOf(label).includes(lettersOf(control.textContent));
+      control.ariaLabel = saysAll ? label : `${label}: ${wordsShownBy(control)}`;
     };
     name();
     const changes = new MutationObserver(name);

@@ -6,9 +6,11 @@ import { useFormat } from '@/i18n/format';
 import { useNewsText } from '@/i18n/news';
 import { openStatistics } from './storyActions';
 
+// The hook is dear in a long list, and `useFormat` already follows the language.
+const t = useNewsText.now;
+
 /** Goes in a row. */
 export function YearTrend({ trend: { month, changePcts } }: { trend: PlaceTrend }) {
-  const t = useNewsText();
   const format = useFormat();
   return (
     <>
@@ -23,7 +25,6 @@ export function YearTrend({ trend: { month, changePcts } }: { trend: PlaceTrend 
 
 /** What prices have really done in the place that a story is about. */
 export function PlaceChip({ place, onTint }: { place: NewsPlace; onTint?: boolean }) {
-  const t = useNewsText();
   const format = useFormat();
   const name = format.region(place);
   return (

@@ -17,6 +17,9 @@ interface StoryRowProps {
   onDetails(story: NewsStory): void;
 }
 
+// The hook is dear in a long list, and `useByline` already follows the language.
+const t = useNewsText.now;
+
 // Made once, so that a row that is reused for another story does not draw them again.
 const ICONS = {
   save: <Icon name="bookmark-outline" size={18} color="secondary" />,
@@ -26,7 +29,6 @@ const ICONS = {
 const ICON_BUTTON = 'h-11 w-11 items-center justify-center';
 
 export const StoryRow = memo(function StoryRow({ story, leading, onDetails }: StoryRowProps) {
-  const t = useNewsText();
   const read = useIsRead(story);
   const saving = useIsSaved(story) ? 'unsave' : 'save';
   const byline = useByline(story, read, story.others.length);
