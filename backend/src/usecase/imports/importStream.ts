@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { mkdir, readdir, rm, stat } from 'node:fs/promises';
+import { createWriteStream, statSync } from 'node:fs';
+import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -36,6 +36,8 @@ export async function removeAbandonedUploads(services: Services): Promise<void> 
   const folder = await spoolFolder(services);
   for (const name of await readdir(folder)) {
     const file = path.join(folder, name);
-    if (Date.now() - (await stat(file)).mtimeMs > DAY_MS) await rm(file, { force: true });
+    // An upload may have ended since the folder was listed.
+    const written = statSync(file, { throwIfNoEntry: false });
+    if (written && Date.now() - written.mtimeMs > DAY_MS) await rm(file, { force: true });
   }
 }
