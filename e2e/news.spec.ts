@@ -187,3 +187,16 @@ test("a story's place shows its prices and leads to Statistics, with related new
   const mark = page.getByRole('link', { name: title, exact: true });
   await expect((await opened(page, mark)).getByRole('heading')).toHaveText(title);
 });
+
+test('rows that are already made follow a change of language', async ({ page }) => {
+  await page.goto('/news');
+  const list = page.getByTestId('stories');
+  await expect(list.getByRole('button', { name: /^Statistics of/ }).first()).toBeVisible();
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: /^Account/ }).click();
+  await page.getByRole('radio', { name: '한국어' }).click();
+  await button(page, '뒤로').click();
+  await page.getByRole('tab', { name: '뉴스' }).click();
+  await expect(button(list, '저장').first()).toBeVisible();
+  await expect(list.getByRole('button', { name: /Save|Statistics of|year to/ })).toHaveCount(0);
+});
