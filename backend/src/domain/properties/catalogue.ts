@@ -1,6 +1,7 @@
 import type { PropertyFilters } from '@apt/contract/api/properties';
 import { group } from 'd3-array';
 import Flatbush from 'flatbush';
+import { LRUCache } from 'lru-cache';
 import { provinceCodeOf } from '../regions/region';
 import { SearchIndex } from '../search/searchIndex';
 import { isZone, type CatalogueEntry } from './entry';
@@ -18,6 +19,8 @@ export type PlacedEntry = CatalogueEntry & { lat: number; lng: number };
 export const isPlaced = (entry: CatalogueEntry): entry is PlacedEntry =>
   entry.lat !== null && entry.lng !== null;
 
+const KEPT = { queries: 5000, matches: 1_000_000 };
+
 const byProminence = (a: CatalogueEntry, b: CatalogueEntry): number =>
   Math.sign(b.sizes.length) - Math.sign(a.sizes.length) || b.prominence - a.prominence || a.id - b.id;
 
@@ -30,6 +33,16 @@ export class Catalogue {
   private readonly byRegion: Map<string, CatalogueEntry[]>;
   private names?: SearchIndex<CatalogueEntry>;
   private table?: MatchTable;
+  /** Each page and each change of a filter asks again, and everyone's typing passes through the same first letters. */
+  private readonly found = new LRUCache<string, readonly CatalogueEntry[]>({
+    max: KEPT.queries,
+    maxSize: KEPT.matches,
+    sizeCalculation: ({ length }) => length + 1,
+    memoMethod: (query) => {
+      const found = (this.names ??= new SearchIndex(this.entries)).find(query);
+      return found.filter((entry) => !isZone(entry)).concat(found.filter(isZone));
+    },
+  });
 
   constructor(entries: CatalogueEntry[]) {
     this.entries = entries.toSorted(byProminence);
@@ -51,9 +64,8 @@ export class Catalogue {
   }
 
   /** By name or address, as people type them. Exact names come first, and a zone after the complex that it is named for. */
-  named(query: string): CatalogueEntry[] {
-    const found = (this.names ??= new SearchIndex(this.entries)).find(query);
-    return found.filter((entry) => !isZone(entry)).concat(found.filter(isZone));
+  named(query: string): readonly CatalogueEntry[] {
+    return this.found.memo(query);
   }
 
   select(entries: readonly CatalogueEntry[], filters: PropertyFilters, today: string): Selection {
@@ -66,7 +78,7 @@ export class Catalogue {
   }
 
   within({ west, south, east, north }: Bounds): PlacedEntry[] {
-    const found = Uint32Array.from(this.positions?.search(west, south, east, north) ?? []).sort();
-    return Array.from(found, (position) => this.placed[position]!);
+    const found = new Uint32Array(this.positions?.search(west, south, east, north) ?? []).sort();
+    return [...found].map((position) => this.placed[position]!);
   }
 }

@@ -1,4 +1,5 @@
-import { median, pairs, rollup } from 'd3-array';
+import { pairs, rollup } from 'd3-array';
+import { middleOf } from '../market/numbers';
 
 export interface Observation {
   month: number;
@@ -19,7 +20,7 @@ function scatterOf(logs: Observation[]): number {
   const distances = pairs(logs)
     .filter(([earlier, later]) => later.month - earlier.month <= 1)
     .map(([earlier, later]) => Math.abs(later.value - earlier.value));
-  return Math.max(LEAST_SCATTER, (median(distances) ?? 0) / MEDIAN_DISTANCE);
+  return Math.max(LEAST_SCATTER, distances.length > 0 ? middleOf(distances) / MEDIAN_DISTANCE : 0);
 }
 
 /** Drops a deal that is far from the median of those around it, allowing for the time between them. */
@@ -42,7 +43,7 @@ function withoutOutliers(logs: Observation[], scatter: number): Observation[] {
 function smooth(logs: Observation[], scatter: number): Observation[] {
   const byMonth = rollup(
     logs,
-    (deals) => ({ level: median(deals, ({ value }) => value)!, variance: scatter ** 2 / deals.length }),
+    (deals) => ({ level: middleOf(deals.map(({ value }) => value)), variance: scatter ** 2 / deals.length }),
     ({ month }) => month,
   );
   const [first, last] = [logs[0]!.month, logs.at(-1)!.month];

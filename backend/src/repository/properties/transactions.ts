@@ -29,17 +29,19 @@ export async function readTransactions(
     maxFloor === undefined ? undefined : lte(deals.floor, maxFloor),
   );
   // The deals of a masked group are of different places, and a deposit says little without its rent.
-  const canSetRecord = sql`${!property.masked} and kind <> 'monthly' and ${setsPriceLevel}`;
+  const canSetRecord = sql`${!property.masked} and kind <> 'monthly' and sets_level`;
   const newestFirst = sql`deal_date desc, size desc, coalesce(floor, 0) desc, price desc, monthly_rent desc, id desc`;
 
   // All days before the page count as one, so that the history is never sorted.
   const { rows } = await db.execute<{ items: Transaction[] | null; total: number }>(sql`
-    with page as (
-      select * from ${deals} where ${history} and ${selected} order by ${newestFirst} limit ${limit} offset ${cursor}
+    with history as not materialized (
+      select *, ${selected} as is_selected, ${setsPriceLevel} as sets_level from ${deals} where ${history}
+    ), page as (
+      select * from history where is_selected order by ${newestFirst} limit ${limit} offset ${cursor}
     ), days as (
       select size, kind, greatest(deal_date, (select min(deal_date) - 1 from page)) as deal_date,
-        count(*) filter (where ${selected}) as selected, max(price) filter (where ${setsPriceLevel}) as peak
-      from ${deals} where ${history} group by 1, 2, 3
+        count(*) filter (where is_selected) as selected, max(price) filter (where sets_level) as peak
+      from history group by 1, 2, 3
     ), peaks as materialized (
       select size, kind, deal_date, max(peak) over (
         partition by size, kind order by deal_date rows between unbounded preceding and 1 preceding
@@ -52,6 +54,6 @@ export async function readTransactions(
         'monthlyRent', monthly_rent, 'cancelled', cancelled, 'direct', direct, 'renewal', renewal, 'share', share,
         'recordHigh', (${canSetRecord} and price > earlier_peak) is true
       ) order by ${newestFirst}) as items
-    from page ${deals} join peaks using (size, kind, deal_date)`);
+    from page join peaks using (size, kind, deal_date)`);
   return { items: rows[0]!.items ?? [], total: rows[0]!.total };
 }
